@@ -1,0 +1,30 @@
+const untranspiledPackages = [
+  '(jest-)?react-native[^/]*',
+  '@react-native[^/]*',
+  'expo[^/]*',
+  '@expo[^/]*',
+  '@react-navigation',
+  'lucide-react-native',
+  'marked',
+];
+
+module.exports = {
+  testTimeout: 120_000,
+  projects: [
+    {
+      displayName: 'node',
+      testMatch: ['<rootDir>/__tests__/**/*.test.ts'],
+      testEnvironment: '<rootDir>/test/nodeEnvironment.js',
+      transform: { '\\.tsx?$': '<rootDir>/test/esbuildTransformer.js' },
+      modulePathIgnorePatterns: ['<rootDir>/server', '<rootDir>/dist'],
+    },
+    {
+      displayName: 'app',
+      preset: 'jest-expo',
+      testMatch: ['<rootDir>/__tests__/**/*.test.tsx'],
+      setupFilesAfterEnv: ['<rootDir>/test/nativeModuleMocks.tsx'],
+      transformIgnorePatterns: [`node_modules/(?!(${untranspiledPackages.join('|')})/)`],
+      modulePathIgnorePatterns: ['<rootDir>/server', '<rootDir>/dist'],
+    },
+  ],
+};

@@ -1,0 +1,7 @@
+export const MAX_BATCH_DOCUMENTS = 10;
+export const MAX_BATCH_PAGES = 50;
+export const MAX_FILE_BYTES = 100_000_000;
+export const MAX_IMAGE_PIXELS = 110_000_000;
+export const MAX_OUTGOING_CHARACTERS = 400_000;
+export const MAX_QUESTION_CHARACTERS = 4_000;
+export const FREE_DOCUMENT_ALLOWANCE = 2;

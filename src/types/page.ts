@@ -1,0 +1,36 @@
+import type { Box, Rotation } from './geometry';
+
+/** A word of a PDF's own text. It is untrusted until checked against the rendered pixels. */
+export type TextLayerWord = { text: string; box: Box };
+
+/** One page as a viewer shows it: an opaque RGB or gray JPEG or PNG with no metadata. */
+export type PageImage = {
+  bytes: Uint8Array;
+  width: number;
+  height: number;
+  /** Physical size, in 1/72 inch. */
+  widthPoints: number;
+  heightPoints: number;
+  textLayer: TextLayerWord[];
+};
+
+export type TextSpan = { charStart: number; charEnd: number };
+
+export type Word = TextSpan & {
+  /** Bounds on the page image. */
+  box: Box;
+  /** Bounds with the text upright and deskewed, in units of the page's median line height. */
+  layoutBox: Box;
+  /** From 0 to 1. */
+  confidence: number;
+};
+
+/** What was read on a page. */
+export type PageText = {
+  /** Reading order: a space between words, a tab between cells of a row, a newline between rows. */
+  text: string;
+  /** Sorted by `charStart`. Every non-whitespace character of `text` is in exactly one word. */
+  words: Word[];
+  /** How far the text is turned on the page image. */
+  rotation: Rotation;
+};
