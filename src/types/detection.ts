@@ -32,6 +32,14 @@ export type Finding = PrivateValue & TextSpan & { boxes: Box[] };
 
 export type Detection = Finding & {
   id: string;
+  pageId: string;
   redacted: boolean;
   source: 'auto' | 'manual';
+  /** The manual detection whose value this occurrence repeats. */
+  originId?: string;
 };
+
+/** A reversible change. An updated detection is in both lists. */
+export type DetectionEdit = { removed: Detection[]; added: Detection[] };
+
+export type ValueLists = { alwaysCover: PrivateValue[]; neverCover: PrivateValue[] };

@@ -1,0 +1,84 @@
+import type { SkCanvas, SkFont, SkPaint, SkRect } from '@shopify/react-native-skia';
+import type { Detection } from '../../types/detection';
+import type { AnalyzedPage } from '../../types/document';
+import type { Box, Rotation, Size } from '../../types/geometry';
+import type { Segment } from '../../types/protectedText';
+import { renderJpeg, withDecodedImage } from '../imaging/jpegRendering';
+import { getPlaceholderLabel } from '../placeholders/placeholderSyntax';
+import { getDetectionBoxes, getDetectionMarks } from '../redaction/coverage';
+import { isSpanInside } from '../redaction/propagation';
+import type { ExportRuntime } from './typefaces';
+
+const MONO_ADVANCE = 0.6;
+/** Labels are scaled from this size, since small sizes round each glyph's advance. */
+const BASE_FONT_SIZE = 100;
+const MAX_LABEL_TO_PAGE_RATIO = 0.02;
+
+/** A region with no words under it has no number, since the protected text does not mention it. */
+function getLabel(page: AnalyzedPage, detection: Detection, segments: Segment[]): string {
+  const [mark] = getDetectionMarks(page, detection);
+  const segment = mark && segments.find((item) => item.isPlaceholder && isSpanInside(mark, item));
+  return segment ? segment.text : `[${getPlaceholderLabel(detection)}]`;
+}
+
+/** Rounds outward, so that no edge pixel is a blend of the box and what it hides. */
+function toPixelRect(box: Box, { width, height }: Size): SkRect {
+  const x = Math.floor(box.x * width);
+  const y = Math.floor(box.y * height);
+  const right = Math.ceil((box.x + box.w) * width);
+  const bottom = Math.ceil((box.y + box.h) * height);
+  return { x, y, width: right - x, height: bottom - y };
+}
+
+type LabelStyle = { font: SkFont; paint: SkPaint; rotation: Rotation; maxFontSize: number };
+
+function drawLabel(canvas: SkCanvas, label: string, rects: SkRect[], style: LabelStyle): void {
+  const getFontSize = ({ width, height }: SkRect): number => {
+    const [length, thickness] = style.rotation % 180 === 0 ? [width, height] : [height, width];
+    return Math.min(style.maxFontSize, thickness * 0.7, length / (label.length * MONO_ADVANCE));
+  };
+  const rect = rects.reduce((best, next) => (getFontSize(next) > getFontSize(best) ? next : best));
+  const scale = getFontSize(rect) / BASE_FONT_SIZE;
+  canvas.save();
+  canvas.translate(rect.x + rect.width / 2, rect.y + rect.height / 2);
+  canvas.rotate(style.rotation, 0, 0);
+  canvas.scale(scale, scale);
+  const left = (-label.length * MONO_ADVANCE * BASE_FONT_SIZE) / 2;
+  canvas.drawText(label, left, BASE_FONT_SIZE * 0.36, style.paint, style.font);
+  canvas.restore();
+}
+
+/** Returns the page as a JPEG with its covered detections burned in and labelled. */
+export async function burnInPage(
+  { skia, loadTypeface }: ExportRuntime,
+  imageBytes: Uint8Array,
+  page: AnalyzedPage,
+  segments: Segment[],
+): Promise<Uint8Array> {
+  const covers = page.detections
+    .filter((detection) => detection.redacted)
+    .map((detection) => ({
+      label: getLabel(page, detection, segments),
+      rects: getDetectionBoxes(page, detection).map((box) => toPixelRect(box, page)),
+    }));
+  const font = skia.Font(await loadTypeface('mono'), BASE_FONT_SIZE);
+  const paint = skia.Paint();
+  const { rotation } = page.analysis.pageText;
+  const maxFontSize = Math.max(page.width, page.height) * MAX_LABEL_TO_PAGE_RATIO;
+  try {
+    return withDecodedImage(skia, imageBytes, (image) =>
+      renderJpeg(skia, page, (canvas) => {
+        canvas.drawImage(image, 0, 0);
+        paint.setColor(skia.Color('black'));
+        for (const rect of covers.flatMap((cover) => cover.rects)) canvas.drawRect(rect, paint);
+        paint.setColor(skia.Color('white'));
+        for (const { label, rects } of covers) {
+          drawLabel(canvas, label, rects, { font, paint, rotation, maxFontSize });
+        }
+      }),
+    );
+  } finally {
+    font.dispose();
+    paint.dispose();
+  }
+}

@@ -1,0 +1,48 @@
+import { zipSync } from 'fflate';
+import type { AnalyzedPage, Page } from '../../types/document';
+import type { Segment } from '../../types/protectedText';
+import { convertToJpeg } from '../imaging/jpegRendering';
+import type { SkiaApi } from '../runtime/skia';
+import { burnInPage } from './burnIn';
+import { writePdf } from './pdfWriter';
+import { layoutProtectedWords } from './searchableText';
+import type { ExportRuntime } from './typefaces';
+
+export type PageImageReader = (pageId: string) => Promise<Uint8Array>;
+
+/** `sections` holds each page's protected text. */
+export function buildRedactedPdf(
+  runtime: ExportRuntime,
+  pages: AnalyzedPage[],
+  sections: Segment[][],
+  readPageImage: PageImageReader,
+): Promise<Uint8Array> {
+  return writePdf(pages.length, async (pageIndex) => {
+    const page = pages[pageIndex];
+    const segments = sections[pageIndex];
+    const { words, rotation } = page.analysis.pageText;
+    return {
+      jpeg: await burnInPage(runtime, await readPageImage(page.id), page, segments),
+      widthPoints: page.widthPoints,
+      heightPoints: page.heightPoints,
+      searchableText: { words: layoutProtectedWords(words, segments), rotation },
+    };
+  });
+}
+
+export function buildOriginalPdf(
+  skia: SkiaApi,
+  pages: Page[],
+  readPageImage: PageImageReader,
+): Promise<Uint8Array> {
+  return writePdf(pages.length, async (pageIndex) => {
+    const { id, widthPoints, heightPoints } = pages[pageIndex];
+    return { jpeg: convertToJpeg(skia, await readPageImage(id)), widthPoints, heightPoints };
+  });
+}
+
+/** Entry names are neutral. The PDFs are stored uncompressed, since they consist of JPEGs. */
+export function buildRedactedZip(pdfs: Uint8Array[]): Uint8Array {
+  const entries = pdfs.map((pdf, index) => [`redacted-${index + 1}.pdf`, pdf]);
+  return zipSync(Object.fromEntries(entries), { level: 0 });
+}

@@ -1,0 +1,88 @@
+import {
+  beginText,
+  endText,
+  PDFDocument,
+  type PDFFont,
+  type PDFPage,
+  setFontAndSize,
+  setTextMatrix,
+  setTextRenderingMode,
+  showText,
+  StandardFonts,
+  TextRenderingMode,
+} from '@cantoo/pdf-lib';
+import type { Rotation } from '../../types/geometry';
+import type { TextLayerWord } from '../../types/page';
+import { yieldToEventLoop } from '../runtime/scheduling';
+
+const COURIER_ADVANCE = 0.6;
+/** The distance from the middle of a line down to its baseline, in em. */
+const BASELINE_OFFSET = 0.25;
+
+export type PdfPageContent = {
+  jpeg: Uint8Array;
+  widthPoints: number;
+  heightPoints: number;
+  searchableText?: { words: TextLayerWord[]; rotation: Rotation };
+};
+
+function drawInvisibleText(
+  page: PDFPage,
+  font: PDFFont,
+  { words, rotation }: NonNullable<PdfPageContent['searchableText']>,
+): void {
+  const { width, height } = page.getSize();
+  const supportedCodePoints = new Set(font.getCharacterSet());
+  const cosine = Math.round(Math.cos((-rotation * Math.PI) / 180));
+  const sine = Math.round(Math.sin((-rotation * Math.PI) / 180));
+  page.pushOperators(
+    beginText(),
+    setTextRenderingMode(TextRenderingMode.Invisible),
+    setFontAndSize(page.node.newFontDictionary(font.name, font.ref), 1),
+  );
+  for (const { text, box } of words) {
+    // A letter outside the font's encoding stays searchable as its unaccented form.
+    const characters = [...text]
+      .flatMap((character) =>
+        supportedCodePoints.has(character.charCodeAt(0))
+          ? [character]
+          : [...character.normalize('NFKD')],
+      )
+      .filter((character) => supportedCodePoints.has(character.charCodeAt(0)));
+    if (characters.length === 0) continue;
+    const [length, size] =
+      sine === 0 ? [box.w * width, box.h * height] : [box.h * height, box.w * width];
+    const stretch = length / (characters.length * COURIER_ADVANCE);
+    const centerX = (box.x + box.w / 2) * width;
+    const centerY = (1 - box.y - box.h / 2) * height;
+    page.pushOperators(
+      setTextMatrix(
+        stretch * cosine,
+        stretch * sine,
+        -size * sine,
+        size * cosine,
+        centerX - (length / 2) * cosine + size * BASELINE_OFFSET * sine,
+        centerY - (length / 2) * sine - size * BASELINE_OFFSET * cosine,
+      ),
+      showText(font.encodeText(`${characters.join('')} `)),
+    );
+  }
+  page.pushOperators(endText());
+}
+
+/** Builds a PDF with no metadata from one image a page, rendering one page at a time. */
+export async function writePdf(
+  pageCount: number,
+  renderPage: (pageIndex: number) => Promise<PdfPageContent>,
+): Promise<Uint8Array> {
+  const pdf = await PDFDocument.create({ updateMetadata: false });
+  const font = pdf.embedStandardFont(StandardFonts.Courier);
+  for (let pageIndex = 0; pageIndex < pageCount; pageIndex += 1) {
+    await yieldToEventLoop();
+    const { jpeg, widthPoints, heightPoints, searchableText } = await renderPage(pageIndex);
+    const page = pdf.addPage([widthPoints, heightPoints]);
+    page.drawImage(await pdf.embedJpg(jpeg), { width: widthPoints, height: heightPoints });
+    if (searchableText) drawInvisibleText(page, font, searchableText);
+  }
+  return pdf.save({ useObjectStreams: false });
+}

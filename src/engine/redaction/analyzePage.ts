@@ -1,0 +1,44 @@
+import type { Detection } from '../../types/detection';
+import type { AnalyzedPage } from '../../types/document';
+import type { PageImage } from '../../types/page';
+import { detectPage } from '../detection/detectPage';
+import type { EntityModel } from '../detection/entityModel';
+import type { Specialist } from '../detection/specialist';
+import { decodeImage } from '../imaging/pageImage';
+import type { Recognizer } from '../recognition/recognizer';
+import type { SkiaApi } from '../runtime/skia';
+
+export type PageAnalyzers = {
+  skia: SkiaApi;
+  recognizer: Recognizer;
+  entityModel: EntityModel;
+  specialist?: Specialist;
+};
+
+/** Reads one page and finds its private values. All of them start covered. */
+export async function analyzePage(
+  { skia, recognizer, entityModel, specialist }: PageAnalyzers,
+  pageId: string,
+  { bytes, textLayer, ...geometry }: PageImage,
+  signal?: AbortSignal,
+): Promise<AnalyzedPage> {
+  const image = decodeImage(skia, bytes);
+  try {
+    const pageText = await recognizer.recognize(image, textLayer, signal);
+    const { findings, taxForm } = await detectPage(
+      pageText,
+      { entityModel, specialist },
+      { signal },
+    );
+    const detections = findings.map((finding, index): Detection => ({
+      ...finding,
+      id: `${pageId}:${index}`,
+      pageId,
+      redacted: true,
+      source: 'auto',
+    }));
+    return { ...geometry, id: pageId, analysis: { pageText, taxForm }, detections };
+  } finally {
+    image.dispose();
+  }
+}
