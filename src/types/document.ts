@@ -27,8 +27,8 @@ export type Document = {
   countedAt: string | null;
   /** The page ids of an imported PDF, which goes out as it came in while `pages` still match. */
   sourcePageIds: string[] | null;
-  /** Whether Files holds a copy of the document as it is now. */
-  isSaved: boolean;
+  /** The saved file that holds the document as it is now. */
+  savedFileId: string | null;
   /** The introduction's sample uses no allowance. */
   isSample: boolean;
 };
