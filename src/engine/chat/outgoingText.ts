@@ -1,0 +1,124 @@
+import type { ChatDocument, ChatTurn } from '../../types/chat';
+import type { Finding, ValueLists } from '../../types/detection';
+import type { TextSpan } from '../../types/page';
+import type { MarkedText, Segment } from '../../types/protectedText';
+import { normalizeValue } from '../detection/valueMatcher';
+import { createLeakFinder, getCoveredValues, type LeakFinder } from '../placeholders/leakCheck';
+import { findPlaceholders } from '../placeholders/placeholderSyntax';
+import { createHeadingSegment, protectDocuments } from '../placeholders/protectDocuments';
+import { joinSections, joinSegments, protectText } from '../placeholders/protectText';
+import type { TokenMap } from '../placeholders/tokenMap';
+import { isSpanInside } from '../redaction/propagation';
+
+/** The part of the outgoing text that typing a question does not change. */
+export type ChatContext = {
+  sections: Segment[][];
+  text: string;
+  tokenMap: TokenMap;
+  findKnownValues: LeakFinder;
+  /** Normalized values that the user has chosen to show. */
+  shownValues: Set<string>;
+};
+
+export type QuestionDraft = {
+  text: string;
+  findings: Finding[];
+  /** The user's toggles, by normalized value. */
+  redactedOverrides: ReadonlyMap<string, boolean>;
+};
+
+/** The one value that feeds both the preview and the request. */
+export type Outgoing = {
+  sections: Segment[][];
+  text: string;
+  questionSegments: Segment[];
+  question: string;
+  markedQuestion: MarkedText;
+  tokenMap: TokenMap;
+};
+
+export function buildChatContext(
+  documents: ChatDocument[],
+  lists: ValueLists,
+  sentTokenMap: TokenMap,
+): ChatContext {
+  const tokenMap = sentTokenMap.clone();
+  const pagesByDocument = documents.map((document) => document.pages);
+  const sections = protectDocuments(pagesByDocument, tokenMap).flat();
+  const pages = pagesByDocument.flat();
+  const shownMarks = pages.flatMap(({ marks }) => marks.filter((mark) => !mark.redacted));
+  return {
+    sections,
+    text: joinSections(sections),
+    tokenMap,
+    findKnownValues: createLeakFinder([...getCoveredValues(pages), ...lists.alwaysCover]),
+    shownValues: new Set([...shownMarks, ...lists.neverCover].map(normalizeValue)),
+  };
+}
+
+function findMentionedPlaceholders(text: string, tokenMap: TokenMap): TextSpan[] {
+  const assignedPlaceholders = new Set(tokenMap.getEntries().map((entry) => entry.placeholder));
+  return findPlaceholders(text).filter(({ placeholder }) => assignedPlaceholders.has(placeholder));
+}
+
+function excludeSpansInside<T extends TextSpan>(spans: T[], outerSpans: TextSpan[]): T[] {
+  return spans.filter((span) => !outerSpans.some((outer) => isSpanInside(span, outer)));
+}
+
+function markQuestion(context: ChatContext, draft: QuestionDraft): MarkedText {
+  const placeholders = findMentionedPlaceholders(draft.text, context.tokenMap);
+  const matches = context.findKnownValues({ text: draft.text, marks: [] });
+  const knownMarks = excludeSpansInside(matches, placeholders);
+  const newMarks = excludeSpansInside(draft.findings, [...knownMarks, ...placeholders]).map(
+    (finding) => ({ ...finding, redacted: !context.shownValues.has(normalizeValue(finding)) }),
+  );
+  const marks = [...knownMarks, ...newMarks]
+    .map((mark) => ({
+      ...mark,
+      redacted: draft.redactedOverrides.get(normalizeValue(mark)) ?? mark.redacted,
+    }))
+    .sort((first, second) => first.charStart - second.charStart);
+  return { text: draft.text, marks };
+}
+
+/** Finds the values that are covered in the chat's questions, the one being typed included. */
+export function createQuestionValueFinder(turns: ChatTurn[], question: MarkedText): LeakFinder {
+  const earlierQuestions = turns.flatMap((turn) => turn.question ?? []);
+  return createLeakFinder(getCoveredValues([...earlierQuestions, question]));
+}
+
+export function buildOutgoing(
+  context: ChatContext,
+  turns: ChatTurn[],
+  draft: QuestionDraft,
+): Outgoing {
+  const tokenMap = context.tokenMap.clone();
+  // A placeholder that the AI made up must not come to mean a value later.
+  for (const turn of turns) tokenMap.reserveLiteralPlaceholders(turn.rawAnswer);
+  const markedQuestion = markQuestion(context, draft);
+  const finders = [context.findKnownValues, createQuestionValueFinder(turns, markedQuestion)];
+
+  const protectMessage = (heading: string, { text, marks }: MarkedText): Segment[] => {
+    const leaks = finders.flatMap((findLeaks) => findLeaks({ text, marks }));
+    const newMarks = excludeSpansInside(leaks, findMentionedPlaceholders(text, tokenMap));
+    const segments = protectText({ text, marks: [...marks, ...newMarks] }, tokenMap);
+    return [createHeadingSegment(heading), ...segments];
+  };
+  const turnSections = turns.flatMap(({ question, rawAnswer }) =>
+    question
+      ? [
+          protectMessage('Earlier question', question),
+          protectMessage('Earlier answer', { text: rawAnswer, marks: [] }),
+        ]
+      : [],
+  );
+  const questionSegments = protectText(markedQuestion, tokenMap);
+  return {
+    sections: [...context.sections, ...turnSections],
+    text: [context.text, ...turnSections.map(joinSegments)].join('\n\n'),
+    questionSegments,
+    question: joinSegments(questionSegments),
+    markedQuestion,
+    tokenMap,
+  };
+}
