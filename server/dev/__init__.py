@@ -1,0 +1,1 @@
+"""The development entry and its stand-ins. Nothing under relay/ imports this package."""

@@ -1,0 +1,1 @@
+"""Inkover's relay: forwards approved text to the AI and keeps none of it."""

@@ -1,0 +1,1 @@
+"""Clients of the app stores that sell the subscriptions."""
