@@ -1,0 +1,64 @@
+import type { SkImage } from '@shopify/react-native-skia';
+import type { Rotation } from '../../types/geometry';
+import type { InferenceRuntime } from '../runtime/inference';
+import { CanceledError, yieldToEventLoop } from '../runtime/scheduling';
+import type { SkiaApi } from '../runtime/skia';
+import { createGrayPage, type GrayPage } from './grayPage';
+import { verifyKnownAnswer } from './knownAnswer';
+import { buildPageText } from './layout/pageText';
+import type { ReadLine } from './lineReader';
+import { loadRecognitionModels, type RecognitionModels } from './models';
+import { findPageRotation, rotateBox, rotateImage, toRotation } from './orientation';
+import { readPage } from './pageReader';
+import type { Recognizer } from './recognizer';
+import { rereadDoubtfulWords } from './rereader';
+import { applyTextLayer } from './textLayer';
+
+export type RecognizerDependencies = { skia: SkiaApi; inference: InferenceRuntime };
+
+/** A turned page is read a second time upright, where short lines have no doubtful direction. */
+async function readUprightPage(
+  skia: SkiaApi,
+  models: RecognitionModels,
+  image: SkImage,
+  signal?: AbortSignal,
+): Promise<{ page: GrayPage; lines: ReadLine[]; rotation: Rotation }> {
+  const sourcePage = await createGrayPage(models, image);
+  const sourceLines = await readPage(models, sourcePage, signal);
+  const rotation = findPageRotation(sourceLines);
+  if (rotation === 0) return { page: sourcePage, lines: sourceLines, rotation };
+
+  const uprightImage = rotateImage(skia, image, toRotation(-rotation));
+  const page = await createGrayPage(models, uprightImage).finally(() => uprightImage.dispose());
+  return { page, lines: await readPage(models, page, signal), rotation };
+}
+
+/** The models load at first use. After a failed load, the next use tries again. */
+export function createRecognizer({ skia, inference }: RecognizerDependencies): Recognizer {
+  let loading: Promise<RecognitionModels> | undefined;
+  const loadModels = (): Promise<RecognitionModels> =>
+    (loading ??= loadRecognitionModels(inference, (models) =>
+      verifyKnownAnswer(skia, models),
+    ).catch((error: unknown) => {
+      loading = undefined;
+      throw error;
+    }));
+
+  return {
+    async recognize(image, textLayer, signal) {
+      const models = await loadModels();
+      await yieldToEventLoop(signal);
+      const { page, lines, rotation } = await readUprightPage(skia, models, image, signal);
+      const uprightLayer = textLayer.map(({ text, box }) => ({
+        text,
+        box: rotateBox(box, toRotation(-rotation)),
+      }));
+      const checkedLines: ReadLine[] = [];
+      for (const line of applyTextLayer(lines, uprightLayer, page)) {
+        if (signal?.aborted) throw new CanceledError();
+        checkedLines.push(await rereadDoubtfulWords(models, page, line));
+      }
+      return buildPageText(checkedLines, page, rotation);
+    },
+  };
+}

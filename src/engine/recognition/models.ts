@@ -1,0 +1,55 @@
+import { strFromU8 } from 'fflate';
+import type { InferenceRuntime, ModelSession } from '../runtime/inference';
+import { BLANK_CLASS, encodeText } from './alphabet';
+
+/** training/recognition/export.py defines the inputs and outputs of the first four sessions. */
+export type RecognitionModels = {
+  pyramid: ModelSession;
+  detector: ModelSession;
+  cropper: ModelSession;
+  reader: ModelSession;
+  /** PP-OCRv4's line recognizer. */
+  rereader: ModelSession;
+  /** Pairs of a class of `rereader` and the same character's class of `reader`. */
+  rereaderClasses: [number, number][];
+};
+
+function mapRereaderClasses(dictionary: string): [number, number][] {
+  // PP-OCR puts the blank before its dictionary's characters, and the space after them.
+  const characters = [...dictionary.replace(/\n$/, '').split('\n'), ' '];
+  const pairs: [number, number][] = [[0, BLANK_CLASS]];
+  characters.forEach((character, index) => {
+    const classes = encodeText(character);
+    if (classes?.length === 1) pairs.push([index + 1, classes[0]]);
+  });
+  return pairs;
+}
+
+/** Releases what it loaded when a load or `verifyModels` fails. */
+export async function loadRecognitionModels(
+  inference: InferenceRuntime,
+  verifyModels: (models: RecognitionModels) => Promise<void>,
+): Promise<RecognitionModels> {
+  const sessions: ModelSession[] = [];
+  const loadSession = async (assetPath: string): Promise<ModelSession> => {
+    const session = await inference.loadBundledModel(assetPath);
+    sessions.push(session);
+    return session;
+  };
+  try {
+    const dictionary = await inference.readBundledData('vendor/ppocr-dictionary.bin');
+    const models = {
+      pyramid: await loadSession('gray-pyramid.onnx'),
+      detector: await loadSession('line-detector.onnx'),
+      cropper: await loadSession('line-cropper.onnx'),
+      reader: await loadSession('line-reader.onnx'),
+      rereader: await loadSession('vendor/ppocr-recognizer.onnx'),
+      rereaderClasses: mapRereaderClasses(strFromU8(dictionary)),
+    };
+    await verifyModels(models);
+    return models;
+  } catch (error) {
+    await Promise.allSettled(sessions.map((session) => session.release()));
+    throw error;
+  }
+}

@@ -1,0 +1,102 @@
+import { BLANK_CLASS, CLASS_COUNT } from './alphabet';
+import { type DecodedWord, decodeWords, type Frames, scoreText } from './ctc';
+import type { GrayPage } from './grayPage';
+import { cropStrip, type StripFormat } from './lineCropper';
+import { LINE_MARGIN, type ReadLine } from './lineReader';
+import type { RecognitionModels } from './models';
+import type { LineRange, TextLine } from './textLine';
+
+const STRIP_FORMAT: StripFormat = { height: 48, rowsPerCapHeight: 27, columnsPerCapHeight: 27 };
+const FRAME_WIDTH = 8;
+const MIN_TRUSTED_CONFIDENCE = 0.9;
+/** In cap heights. */
+const CROP_MARGIN = 0.1;
+const HALF_CHARACTER_WIDTH = 0.4;
+const MIN_UNREAD_LINE_LENGTH = 2;
+/** Keeps one model's certainty from overruling the other model altogether. */
+const PROBABILITY_FLOOR = 0.002;
+
+/** Runs PP-OCRv4 on `range`, and restricts its output to the line reader's classes. */
+export async function rereadRange(
+  models: RecognitionModels,
+  page: GrayPage,
+  line: TextLine,
+  range: LineRange,
+): Promise<Frames> {
+  const start = range.start - CROP_MARGIN;
+  const step = FRAME_WIDTH / STRIP_FORMAT.columnsPerCapHeight;
+  const frameCount = Math.max(2, Math.round((range.end + CROP_MARGIN - start) / step));
+  const crop = { line, start, firstColumn: 0, columnCount: frameCount * FRAME_WIDTH };
+  const { colorStrip } = await cropStrip(models, page, [crop], STRIP_FORMAT);
+  const [{ data, dims }] = Object.values(await models.rereader.run({ x: colorStrip }));
+
+  const probabilities = new Float32Array(frameCount * CLASS_COUNT);
+  const bestClasses = new Int32Array(frameCount).fill(BLANK_CLASS);
+  for (const [sourceClass, targetClass] of models.rereaderClasses) {
+    for (let frame = 0; frame < frameCount; frame++) {
+      const row = frame * CLASS_COUNT;
+      probabilities[row + targetClass] += data[frame * dims[2] + sourceClass];
+      const isBest = probabilities[row + targetClass] > probabilities[row + bestClasses[frame]];
+      if (isBest) bestClasses[frame] = targetClass;
+    }
+  }
+  return { start, step, probabilities, bestClasses };
+}
+
+/** Chooses the reading of `word` that the two models together find more probable. */
+function reconcileWord(word: DecodedWord, first: Frames, second: Frames): DecodedWord[] {
+  const { range } = word;
+  const scoreJointly = (text: string): number =>
+    (scoreText(first, range, text) + PROBABILITY_FLOOR) *
+    (scoreText(second, range, text) + PROBABILITY_FLOOR);
+  const alternatives = decodeWords(second, range);
+  const alternativeText = alternatives.map(({ text }) => text).join('');
+  const [ownScore, alternativeScore] = [scoreJointly(word.text), scoreJointly(alternativeText)];
+
+  if (alternativeScore === ownScore) {
+    const doubt = (1 - word.confidence) * (1 - scoreText(second, range, word.text));
+    return [{ ...word, confidence: 1 - doubt }];
+  }
+  const ownShare = ownScore / (ownScore + alternativeScore);
+  // PP-OCR often returns nothing for a lone character, so its silence removes no word.
+  if (alternatives.length === 0) return [word];
+  if (ownShare > 0.5) return [{ ...word, confidence: word.confidence * ownShare }];
+  const lastIndex = alternatives.length - 1;
+  return alternatives.map((part, index) => ({
+    ...part,
+    start: index === 0 ? Math.min(word.start, part.start - HALF_CHARACTER_WIDTH) : part.range.start,
+    end: index === lastIndex ? Math.max(word.end, part.end + HALF_CHARACTER_WIDTH) : part.range.end,
+    confidence: part.confidence * (1 - ownShare),
+  }));
+}
+
+function isDoubtful(word: DecodedWord | undefined): boolean {
+  return word !== undefined && word.confidence < MIN_TRUSTED_CONFIDENCE;
+}
+
+/** A long band in which the line reader saw nothing counts as one doubtful word. */
+function getWordsToCheck({ line, words }: ReadLine): DecodedWord[] {
+  if (words.length > 0 || line.length < MIN_UNREAD_LINE_LENGTH) return words;
+  const range = { start: -LINE_MARGIN, end: line.length + LINE_MARGIN };
+  return [{ text: '', start: 0, end: line.length, confidence: 0, range }];
+}
+
+/** Gives each run of doubtful words to PP-OCRv4, which is slower and knows more kinds of print. */
+export async function rereadDoubtfulWords(
+  models: RecognitionModels,
+  page: GrayPage,
+  readLine: ReadLine,
+): Promise<ReadLine> {
+  const words = getWordsToCheck(readLine);
+  const results: DecodedWord[] = [];
+  let run: DecodedWord[] = [];
+  for (const [index, word] of words.entries()) {
+    (isDoubtful(word) ? run : results).push(word);
+    if (run.length === 0 || isDoubtful(words[index + 1])) continue;
+    const range = { start: run[0].range.start, end: word.range.end };
+    const frames = await rereadRange(models, page, readLine.line, range);
+    results.push(...run.flatMap((doubtful) => reconcileWord(doubtful, readLine.frames, frames)));
+    run = [];
+  }
+  return { ...readLine, words: results.filter(({ text }) => text !== '') };
+}

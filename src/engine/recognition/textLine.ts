@@ -1,0 +1,87 @@
+import type { Box, Point } from '../../types/geometry';
+import { getEnclosingBox } from '../redaction/boxGeometry';
+
+/** A point on a line's center, halfway up its capitals. All values are in page pixels. */
+export type CenterPoint = Point & { capHeight: number };
+
+/**
+ * A possibly curved line of text, as at least two knots in reading direction. An offset is a
+ * distance along the line from its first ink, in cap heights. `length` is the last offset.
+ */
+export type TextLine = { knots: (CenterPoint & { offset: number })[]; length: number };
+
+/** A stretch of a line between two offsets. */
+export type LineRange = { start: number; end: number };
+
+export type LineWord = LineRange & { text: string; confidence: number };
+
+export type WordLine = { line: TextLine; words: LineWord[] };
+
+/** From the center to above an accent, and to below a descender, in cap heights. */
+const ASCENT = 0.74;
+const DESCENT = 0.86;
+export const CAP_HEIGHTS_PER_LINE = ASCENT + DESCENT;
+
+export function createTextLine(points: CenterPoint[]): TextLine {
+  let length = 0;
+  const knots = points.map(({ x, y, capHeight }, index) => {
+    const previous = points[Math.max(index - 1, 0)];
+    length += (2 * Math.hypot(x - previous.x, y - previous.y)) / (capHeight + previous.capHeight);
+    return { x, y, capHeight, offset: length };
+  });
+  return { knots, length };
+}
+
+export function reverseLine({ knots }: TextLine): TextLine {
+  return createTextLine([...knots].reverse());
+}
+
+/** Returns the reading direction in clockwise radians. */
+export function getLineAngle({ knots }: TextLine): number {
+  const [first, last] = [knots[0], knots[knots.length - 1]];
+  return Math.atan2(last.y - first.y, last.x - first.x);
+}
+
+/** Returns the center at `offset`, and the vector from there that points one cap height down. */
+export function locateOffset(
+  { knots }: TextLine,
+  offset: number,
+): CenterPoint & { downX: number; downY: number } {
+  let index = 1;
+  while (index < knots.length - 1 && knots[index].offset < offset) index++;
+  const from = knots[index - 1];
+  const to = knots[index];
+  const share = (offset - from.offset) / (to.offset - from.offset);
+  const deltaX = to.x - from.x;
+  const deltaY = to.y - from.y;
+  const capHeight = from.capHeight + (to.capHeight - from.capHeight) * share;
+  const normalScale = capHeight / Math.sqrt(deltaX * deltaX + deltaY * deltaY);
+  return {
+    x: from.x + deltaX * share,
+    y: from.y + deltaY * share,
+    capHeight,
+    downX: -deltaY * normalScale,
+    downY: deltaX * normalScale,
+  };
+}
+
+export function getLineCenter(line: TextLine): CenterPoint {
+  return locateOffset(line, line.length / 2);
+}
+
+/** Returns the bounds of the text in `range`, after `transform` is applied to its corners. */
+export function getRangeBounds(
+  line: TextLine,
+  range: LineRange,
+  transform = (point: Point): Point => point,
+): Box {
+  const corners = [range.start, range.end].flatMap((offset) => {
+    const { x, y, downX, downY } = locateOffset(line, offset);
+    return [-ASCENT, DESCENT].map((down) => ({ x: x + downX * down, y: y + downY * down }));
+  });
+  return getEnclosingBox(corners.map((corner) => ({ ...transform(corner), w: 0, h: 0 })));
+}
+
+export function containsPoint(box: Box, { x, y }: Point): boolean {
+  return x >= box.x && x <= box.x + box.w && y >= box.y && y <= box.y + box.h;
+}
