@@ -8,7 +8,7 @@ from relay.api.error_handlers import register_error_handlers
 from relay.api.openapi import register_routes
 from relay.extensions import db, limiter, mail
 from relay.live_updates import init_live_updates
-from relay.logs import init_request_logs
+from relay.request_logs import init_request_logs
 from relay.services import Services
 from relay.settings import REDIS_TIMEOUT_OPTIONS, Settings, parse_database_url
 from relay.task_queue import init_task_queue

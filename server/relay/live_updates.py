@@ -1,5 +1,6 @@
 """Pushes entitlement changes over Socket.IO, to one room a subscription."""
 
+import logging
 from typing import cast
 from uuid import UUID
 
@@ -33,6 +34,8 @@ def init_live_updates(app: Flask, settings: Settings, allowed_origins: str | Non
         async_mode="gevent",
         client_manager=client_manager,
         cors_allowed_origins=allowed_origins,
+        logger=logging.getLogger("socketio"),
+        engineio_logger=logging.getLogger("engineio"),
         max_http_buffer_size=MAX_MESSAGE_BYTES,
         # Long polling would need sticky sessions.
         transports=["websocket"],

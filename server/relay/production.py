@@ -19,6 +19,10 @@ from relay.stores.app_store import AppleEndpoint, AppStore
 from relay.stores.google_play import GooglePlay, PushIdentity
 
 
+class ConfigurationError(Exception):
+    """Stops gunicorn, which would answer SystemExit by starting the worker again."""
+
+
 def create_production_app() -> Flask:
     settings = load_settings()
     logging.config.dictConfig(build_logging_config(settings.log_level))
@@ -26,14 +30,12 @@ def create_production_app() -> Flask:
 
 
 def load_settings() -> ProductionSettings:
-    """Exit with the name of each missing or invalid variable, and none of the values."""
+    """Raise with the name of each missing or invalid variable, and none of the values."""
     try:
         return ProductionSettings()
     except ValidationError as error:
         problems = [f"{str(item['loc'][0]).upper()}: {item['msg']}" for item in error.errors()]
-        raise SystemExit(
-            "\n  ".join(["The relay's configuration is invalid:", *problems])
-        ) from None
+        raise ConfigurationError("; ".join(problems)) from None
 
 
 def create_services(settings: ProductionSettings) -> Services:

@@ -26,7 +26,7 @@ def init_task_queue(app: Flask, settings: Settings) -> None:
 
     celery_app = Celery(app.name, task_cls=AppContextTask)
     celery_app.conf.update(
-        broker_url=settings.redis_url or "memory://",
+        broker_url=settings.redis_url or "memory://localhost",
         broker_connection_max_retries=None,
         broker_transport_options={
             **REDIS_TIMEOUT_OPTIONS,
@@ -39,7 +39,8 @@ def init_task_queue(app: Flask, settings: Settings) -> None:
         task_acks_late=True,
         task_ignore_result=True,
         task_time_limit=TASK_TIME_LIMIT_SECONDS,
-        worker_hijack_root_logger=False,
+        worker_cancel_long_running_tasks_on_connection_loss=True,
+        worker_enable_remote_control=False,
         beat_schedule={name: {"task": name, "schedule": TASK_INTERVAL} for name in PERIODIC_TASKS},
     )
     celery_app.set_default()

@@ -1,0 +1,1 @@
+"""Tests of the production entry under gunicorn, with Celery and Redis."""
