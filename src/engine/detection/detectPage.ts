@@ -1,0 +1,62 @@
+import type { Finding } from '../../types/detection';
+import type { Box } from '../../types/geometry';
+import type { PageText } from '../../types/page';
+import type { RecognizedTaxForm } from '../../types/taxForm';
+import { getSpanBoxes } from '../recognition/spanBoxes';
+import { CanceledError } from '../runtime/scheduling';
+import { type Candidate, resolveOverlaps } from './candidate';
+import type { EntityModel } from './entityModel';
+import { findCandidates } from './findCandidates';
+import type { Specialist } from './specialist';
+import { analyzeLayout, type PageLayout } from './text/layout';
+import { getSpanText } from './text/spans';
+import { createValueMatcher } from './valueMatcher';
+
+export type DetectionModels = { entityModel: EntityModel; specialist?: Specialist };
+
+export type DetectionOptions = {
+  signal?: AbortSignal;
+  /** Whether a region of the page image holds ink that no recognized word accounts for. */
+  hasInk?: (box: Box) => boolean;
+};
+
+export type PageDetection = {
+  /** Sorted by `charStart`, and not overlapping. */
+  findings: Finding[];
+  taxForm: RecognizedTaxForm | null;
+};
+
+function propagateCandidates(text: string, candidates: Candidate[]): Candidate[] {
+  const values = candidates.map((found) => ({ ...found, value: getSpanText(text, found) }));
+  const repeats = createValueMatcher(values)
+    .findMatches(text)
+    .map(({ source: { type, subtype }, ...span }) => ({ type, subtype, ...span }));
+  return resolveOverlaps(text, [...candidates, ...repeats]);
+}
+
+function createFinding(page: PageText, layout: PageLayout, candidate: Candidate): Finding {
+  const span = layout.toSourceSpan(candidate);
+  return {
+    type: candidate.type,
+    ...(candidate.subtype && { subtype: candidate.subtype }),
+    value: getSpanText(page.text, span),
+    ...span,
+    boxes: getSpanBoxes(page, span),
+  };
+}
+
+/** Finds the private values of `page`. Rejects when a model fails. */
+export async function detectPage(
+  page: PageText,
+  { entityModel, specialist }: DetectionModels,
+  { signal }: DetectionOptions = {},
+): Promise<PageDetection> {
+  const layout = analyzeLayout(page);
+  const entities = await entityModel.findEntities(layout, signal);
+  const specialistFields = (await specialist?.findFields(layout, signal)) ?? [];
+  if (signal?.aborted) throw new CanceledError();
+
+  const ranked = findCandidates(layout, entities, specialistFields);
+  const candidates = propagateCandidates(layout.text, resolveOverlaps(layout.text, ranked));
+  return { findings: candidates.map((found) => createFinding(page, layout, found)), taxForm: null };
+}

@@ -1,0 +1,65 @@
+import { type Candidate, joinCandidates, resolveOverlaps } from './candidate';
+import { createLabelFinder, type LabelFinder } from './labels/findLabel';
+import { detectAddresses } from './rules/address';
+import { detectBankNumbers } from './rules/bankNumber';
+import { detectCards } from './rules/card';
+import { detectCombBoxes } from './rules/combBoxes';
+import { detectCredentials } from './rules/credential';
+import { detectDates } from './rules/date';
+import { detectEmails } from './rules/email';
+import { detectLabelledNumbers, labelNumberRuns } from './rules/labelledNumber';
+import { detectPhones } from './rules/phone';
+import { detectBareSsns, detectSsns } from './rules/ssn';
+import { detectUnlabelledNumbers } from './rules/unlabelledNumber';
+import type { PageLayout } from './text/layout';
+import { findNumberRuns } from './text/numberRuns';
+import { findSpanIndex } from './text/spans';
+
+/** "Account 002 799 6742" has a phone number's shape, but its label knows better. */
+function applyLabel(layout: PageLayout, findLabel: LabelFinder, candidate: Candidate): Candidate {
+  const kind = findLabel(findSpanIndex(layout.tokens, candidate.charStart))?.kind;
+  if (!kind || (kind.type === 'other' && !kind.subtype)) return candidate;
+  const { type, subtype, charStart, charEnd } = candidate;
+  const isGroupedNumber = type === 'phone' || subtype === 'card';
+  const namesIdentifier = kind.type === 'account' || kind.type === 'other';
+  const fits = type === 'date' ? kind.type === 'date' : isGroupedNumber && namesIdentifier;
+  return fits ? { ...kind, charStart, charEnd } : candidate;
+}
+
+/**
+ * Runs the rules and ranks their candidates with the models'. Where two overlap, the earlier one
+ * decides the type.
+ */
+export function findCandidates(
+  layout: PageLayout,
+  entities: Candidate[],
+  specialistFields: Candidate[],
+): Candidate[] {
+  const { text } = layout;
+  const findLabel = createLabelFinder(layout);
+  const shaped = resolveOverlaps(text, [
+    ...detectEmails(layout),
+    ...detectCredentials(layout),
+    ...detectBankNumbers(layout),
+    ...detectCards(layout),
+    ...detectSsns(layout),
+    ...detectPhones(layout),
+    ...detectDates(layout),
+    ...detectCombBoxes(layout, findLabel),
+  ]).map((candidate) => applyLabel(layout, findLabel, candidate));
+  const runs = labelNumberRuns(layout, findNumberRuns(layout, shaped), findLabel);
+
+  const modelled = [...entities, ...specialistFields];
+  const addresses = [...detectAddresses(layout), ...modelled.filter((c) => c.type === 'address')];
+  const names = modelled.filter((candidate) => candidate.type === 'name');
+  return [
+    ...shaped.filter(({ type }) => type === 'ssn' || type === 'email'),
+    ...specialistFields.filter(({ type }) => type !== 'name' && type !== 'address'),
+    ...shaped,
+    ...joinCandidates(text, addresses, /^(?:[.,]{0,2} ?|,?\n)$/),
+    ...detectLabelledNumbers(layout, runs),
+    ...detectBareSsns(layout),
+    ...detectUnlabelledNumbers(layout, runs),
+    ...joinCandidates(text, names),
+  ];
+}

@@ -1,0 +1,26 @@
+import { type Candidate, matchCandidates } from '../candidate';
+import type { PageLayout } from '../text/layout';
+import { getSpanText } from '../text/spans';
+import { countDigits } from '../text/tokens';
+
+/** Only the bank code can be all letters, which keeps a following word out of the match. */
+const IBAN =
+  /\b[A-Z]{2}\d\d\s?[A-Z\d]{4}(?:\s?(?=[A-Z]{0,3}\d)[A-Z\d]{4}){1,6}(?:\s?(?=[A-Z]{0,2}\d)[A-Z\d]{1,3})?\b(?![.,]\d)/g;
+const MIN_IBAN_DIGIT_COUNT = 12;
+const VIN_LENGTH = 17;
+const MICR_ROUTING = /(?<=⑆ ?)\d{9}(?= ?⑆)/g;
+const MICR_FIELD = /(?<=[⑆⑈] {0,3})\d[\d⑉ -]{2,20}\d(?= ?⑈)/g;
+
+/** Finds IBANs and the routing and account numbers of a cheque's MICR line. */
+export function detectBankNumbers({ text }: PageLayout): Candidate[] {
+  const ibans = matchCandidates(text, IBAN, { type: 'account' }).filter((iban) => {
+    const value = getSpanText(text, iban);
+    return countDigits(value) >= MIN_IBAN_DIGIT_COUNT && value.length !== VIN_LENGTH;
+  });
+  if (!/[⑆⑈]/.test(text)) return ibans;
+  return [
+    ...ibans,
+    ...matchCandidates(text, MICR_ROUTING, { type: 'account', subtype: 'routing' }),
+    ...matchCandidates(text, MICR_FIELD, { type: 'account' }),
+  ];
+}

@@ -1,0 +1,35 @@
+import type { Candidate } from '../candidate';
+import type { PageLayout } from '../text/layout';
+
+const MAX_LOCAL_PART_LENGTH = 64;
+const MAX_DOMAIN_LENGTH = 120;
+const LOCAL_CHARACTER = /[\p{L}\p{N}._%+'-]/u;
+const LABEL = String.raw`[\p{L}\p{N}](?:[\p{L}\p{N}]|-\n?){0,62}`;
+const COMMON_TOP_LEVEL = '(?:com|org|net|edu|gov|COM|ORG|NET|EDU|GOV)';
+/** A wrap or OCR can put white space around the last dot, or turn it into a comma. */
+const DOMAIN = new RegExp(
+  String.raw`^\s{0,8}${LABEL}(?:(?:\.${LABEL}){0,4} ?[.,]?\s?${COMMON_TOP_LEVEL}(?![.-]?[\p{L}\p{N}])` +
+    String.raw`|(?:\.${LABEL}){0,4}\.\p{L}[\p{L}\d]{1,23})`,
+  'u',
+);
+
+function findLocalPartStart(text: string, atIndex: number): number {
+  const limit = Math.max(0, atIndex - MAX_LOCAL_PART_LENGTH);
+  let start = /\s/.test(text.charAt(atIndex - 1)) ? atIndex - 1 : atIndex;
+  const end = start;
+  while (start > limit && LOCAL_CHARACTER.test(text[start - 1])) start--;
+  while (start < end && ".'-".includes(text[start])) start++;
+  return start < end ? start : atIndex;
+}
+
+export function detectEmails({ text }: PageLayout): Candidate[] {
+  const emails: Candidate[] = [];
+  for (let atIndex = text.indexOf('@'); atIndex >= 0; atIndex = text.indexOf('@', atIndex + 1)) {
+    const domain = DOMAIN.exec(text.slice(atIndex + 1, atIndex + MAX_DOMAIN_LENGTH));
+    if (!domain) continue;
+    const charStart = findLocalPartStart(text, atIndex);
+    if (charStart === atIndex) continue;
+    emails.push({ type: 'email', charStart, charEnd: atIndex + 1 + domain[0].length });
+  }
+  return emails;
+}

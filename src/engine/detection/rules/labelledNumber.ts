@@ -1,0 +1,52 @@
+import type { Candidate, ValueKind } from '../candidate';
+import type { LabelFinder, NumberLabel } from '../labels/findLabel';
+import type { PageLayout } from '../text/layout';
+import type { NumberRun } from '../text/numberRuns';
+import { getSpanText } from '../text/spans';
+import { countDigits, Gap } from '../text/tokens';
+import { isPublicNumber } from './publicNumber';
+
+const LOCAL_PHONE = /^\d{3}[-. ]?\d{4}$|^[\d\-. ]{10,16}$/;
+
+function fitsLabel(value: string, kind: ValueKind, isExplicit: boolean): boolean {
+  const digitCount = countDigits(value);
+  const length = value.replace(/[^\dA-Za-z]/g, '').length;
+  if (kind.type === 'phone') return LOCAL_PHONE.test(value);
+  if (kind.type === 'date') return digitCount >= 5 && !isPublicNumber(value);
+  if (/^(?:19|20)\d\d$/.test(value)) return isExplicit && kind.type !== 'other';
+  if (digitCount === 0 || (isPublicNumber(value) && !(isExplicit && digitCount >= 4))) return false;
+  const isSpecific = kind.type !== 'other' || kind.subtype !== undefined;
+  return length >= (isExplicit && isSpecific ? 3 : 4);
+}
+
+/** A state or an issuer's letters can stand apart from the digits: "Plate: ABC 1234". */
+function findPrefixedLabel({ tokens }: PageLayout, run: NumberRun, findLabel: LabelFinder) {
+  const prefix = tokens[run.tokenIndex - 1];
+  const hasPrefix = tokens[run.tokenIndex].gap === Gap.Space && /^[A-Z]{1,4}$/.test(prefix.text);
+  const label = hasPrefix ? findLabel(run.tokenIndex - 1) : undefined;
+  return label?.kind ? { label, charStart: prefix.charStart } : undefined;
+}
+
+export type LabelledRun = NumberRun & { label?: NumberLabel };
+
+export function labelNumberRuns(
+  layout: PageLayout,
+  runs: NumberRun[],
+  findLabel: LabelFinder,
+): LabelledRun[] {
+  return runs.map((run) => {
+    const label = findLabel(run.tokenIndex);
+    return { ...run, ...(label ? { label } : findPrefixedLabel(layout, run, findLabel)) };
+  });
+}
+
+/** Finds whatever follows a private label, even when it is malformed or masked. */
+export function detectLabelledNumbers({ text }: PageLayout, runs: LabelledRun[]): Candidate[] {
+  return runs.flatMap(({ charStart, charEnd, label }) => {
+    const span = { charStart, charEnd };
+    const value = getSpanText(text, span);
+    if (!label?.kind || !fitsLabel(value, label.kind, label.isExplicit)) return [];
+    const isPersonalTaxId = label.kind.subtype === 'tax_id' && /^...[- ]..[- ]....$/.test(value);
+    return { ...(isPersonalTaxId ? { type: 'ssn' as const } : label.kind), ...span };
+  });
+}

@@ -1,0 +1,58 @@
+import type { TextSpan } from '../../../types/page';
+import type { Candidate, ValueKind } from '../candidate';
+import type { PageLayout } from '../text/layout';
+import { getSpanText } from '../text/spans';
+import { countDigits } from '../text/tokens';
+import type { LabelledRun } from './labelledNumber';
+import { isPublicNumber } from './publicNumber';
+
+const KIND_BY_SHAPE: [RegExp, ValueKind][] = [
+  [/^(?=.*[A-Z])(?=(?:.*\d){5})[A-Z\d]{17}$/, { type: 'other', subtype: 'vin' }],
+  [/^\d\d-\d{7}$/, { type: 'other', subtype: 'tax_id' }],
+  [/^\d{0,6}[- ]?(?:[*•●Xx][- ]?){2,16}\d{3,6}$|^[*x]\d{4}$/, { type: 'account' }],
+];
+const MAX_SHAPE_LENGTH = 32;
+const ROUND_NUMBER = /^[1-9]\d{0,3}000(?:000)?$|^[1-9]\d{3}00$/;
+const MIN_SPACED_DIGIT_COUNT = 9;
+
+function hasProductCheckDigit(value: string): boolean {
+  if (!/^\d{12,13}$/.test(value)) return false;
+  const digits = Array.from(value, Number).reverse();
+  return digits.reduce((sum, digit, index) => sum + digit * (index % 2 ? 3 : 1), 0) % 10 === 0;
+}
+
+function classifyNumber(value: string): ValueKind | undefined {
+  const shaped =
+    value.length <= MAX_SHAPE_LENGTH && KIND_BY_SHAPE.find(([shape]) => shape.test(value));
+  if (shaped) return shaped[1];
+  if (isPublicNumber(value) || ROUND_NUMBER.test(value)) return undefined;
+  const digitCount = countDigits(value);
+  if (value.includes(' ')) {
+    const isGrouped = /^[\dA-Z]{2,6}(?: (?:- )?[\dA-Z]{2,7}){1,7}$/.test(value);
+    return isGrouped && digitCount >= MIN_SPACED_DIGIT_COUNT ? { type: 'other' } : undefined;
+  }
+  if (/[a-z]{4}/.test(value)) return /\d{7}/.test(value) ? { type: 'other' } : undefined;
+  const isCode =
+    /[A-Z]/.test(value) && digitCount >= 4 && value.length >= 6 && !/[A-Z]{5}/.test(value);
+  return isCode || digitCount >= 6 ? { type: 'other' } : undefined;
+}
+
+/** Finds long numbers and codes that nothing marks as public. */
+export function detectUnlabelledNumbers({ text }: PageLayout, runs: LabelledRun[]): Candidate[] {
+  const toCandidate = ({ charStart, charEnd }: TextSpan) => {
+    const kind = classifyNumber(text.slice(charStart, charEnd));
+    return kind && { ...kind, charStart, charEnd };
+  };
+  const candidates = runs.flatMap((run) => {
+    // A public label vouches only for the number that follows it directly.
+    const isPublic = run.label?.kind === null;
+    const whole = isPublic || run.groups.length === 1 ? undefined : toCandidate(run);
+    return whole ?? run.groups.slice(isPublic ? 1 : 0).flatMap((group) => toCandidate(group) ?? []);
+  });
+  // One number in ten has a UPC's check digit by chance, but several on a page are a receipt's items.
+  const values = candidates.map((candidate) => getSpanText(text, candidate));
+  const productCodes = new Set(values.filter(hasProductCheckDigit));
+  const longNumbers = new Set(values.filter((value) => /^\d{12,13}$/.test(value)));
+  if (productCodes.size < 3 || productCodes.size < longNumbers.size * 0.7) return candidates;
+  return candidates.filter((_, index) => !productCodes.has(values[index]));
+}

@@ -1,0 +1,19 @@
+import type { TextSpan } from '../../../types/page';
+
+const CURRENCY_AMOUNT = String.raw`[$€£¥] ?\d{1,12}(?:,\d{3}){0,4}(?:\.\d{1,4})?(?!\d)`;
+const GROUPED = String.raw`[1-9]\d{0,2}(?:,\d{3}){1,4}(?:\.\d{1,4})?`;
+/** OCR confuses the two separators, and other countries swap them. */
+const GROUPED_WITH_CENTS = String.raw`[1-9]\d{0,2}(?:[.,]\d{3}){1,3}[.,]\d\d`;
+const DECIMAL = String.raw`\d{1,9}\.\d{1,2}`;
+const AMOUNT = new RegExp(
+  String.raw`${CURRENCY_AMOUNT}|(?<!\d\.?)(?:${GROUPED_WITH_CENTS}|${GROUPED}|${DECIMAL})(?!\.?\d|-\d{2,4}-)`,
+  'g',
+);
+
+/** Finds numbers with a currency sign, thousands separators or decimals, in order. */
+export function findAmounts(text: string): TextSpan[] {
+  return Array.from(text.matchAll(AMOUNT), (match) => ({
+    charStart: match.index,
+    charEnd: match.index + match[0].length,
+  }));
+}

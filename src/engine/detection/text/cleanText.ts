@@ -1,0 +1,40 @@
+import type { TextSpan } from '../../../types/page';
+
+export type CleanText = {
+  text: string;
+  /** Converts a span of `text` to the span of the original text. */
+  toSourceSpan(span: TextSpan): TextSpan;
+};
+
+const INVISIBLE_CHARACTER = /[\u00ad\u200b-\u200f\u202a-\u202e\u2060-\u2069\ufeff]|\r(?=\n)/g;
+const FULL_WIDTH_OFFSET = 0xfee0;
+
+/** Replaces typographic spaces, dashes and quotes with ASCII, and drops invisible characters. */
+export function cleanText(source: string): CleanText {
+  const text = source
+    .replace(INVISIBLE_CHARACTER, '')
+    .replace(/[\u00a0\u1680\u2000-\u200a\u202f\u205f\u3000]/g, ' ')
+    .replace(/[\r\f\v\u2028\u2029]/g, '\n')
+    .replace(/[\u2010-\u2015\u2212]/g, '-')
+    .replace(/[\u2018\u2019\u02bc\u00b4`]/g, "'")
+    .replace(/[\u201c\u201d]/g, '"')
+    .replace(/[\uff01-\uff5e]/g, (wide) =>
+      String.fromCharCode(wide.charCodeAt(0) - FULL_WIDTH_OFFSET),
+    );
+  if (text.length === source.length) {
+    return { text, toSourceSpan: ({ charStart, charEnd }) => ({ charStart, charEnd }) };
+  }
+
+  const dropped = new Set(Array.from(source.matchAll(INVISIBLE_CHARACTER), ({ index }) => index));
+  const sourceOffsets: number[] = [];
+  for (let offset = 0; offset <= source.length; offset++) {
+    if (!dropped.has(offset)) sourceOffsets.push(offset);
+  }
+  return {
+    text,
+    toSourceSpan: ({ charStart, charEnd }) => ({
+      charStart: sourceOffsets[charStart],
+      charEnd: charEnd > charStart ? sourceOffsets[charEnd - 1] + 1 : sourceOffsets[charStart],
+    }),
+  };
+}

@@ -1,0 +1,116 @@
+import type { Box } from '../../../types/geometry';
+import type { PageText, TextSpan } from '../../../types/page';
+import { findAmounts } from './amounts';
+import { type CleanText, cleanText } from './cleanText';
+import { findSpanIndex } from './spans';
+import { Gap, type Token, tokenizeText } from './tokens';
+
+/** A run of words on one line with no wide gap: a table cell, a form label or a line of prose. */
+export type Cell = TextSpan & {
+  tokenStart: number;
+  tokenEnd: number;
+  /** In line heights, as `Word.layoutBox`. */
+  box: Box;
+  /** The cells of the same line, this one included. */
+  row: Cell[];
+  above?: Cell;
+  below?: Cell;
+  /** The top cell of this cell's table column. */
+  header?: Cell;
+};
+
+/** What detectors see of a page. Offsets refer to the clean `text`. */
+export type PageLayout = CleanText & {
+  tokens: Token[];
+  cells: Cell[];
+  /** Parallel to `tokens`. */
+  cellOfToken: Cell[];
+  amounts: TextSpan[];
+};
+
+const MAX_VERTICAL_GAP = 2.6;
+/** The share of a cell's height by which the cell above may reach into it. */
+const MAX_VERTICAL_OVERLAP = 0.6;
+
+export function uniteBoxes(first: Box, second: Box): Box {
+  const x = Math.min(first.x, second.x);
+  const y = Math.min(first.y, second.y);
+  const w = Math.max(first.x + first.w, second.x + second.w) - x;
+  const h = Math.max(first.y + first.h, second.y + second.h) - y;
+  return { x, y, w, h };
+}
+
+function getLayoutBox({ words }: PageText, span: TextSpan): Box {
+  let index = findSpanIndex(words, span.charStart);
+  let box = words[index].layoutBox;
+  while (++index < words.length && words[index].charStart < span.charEnd) {
+    box = uniteBoxes(box, words[index].layoutBox);
+  }
+  return box;
+}
+
+function splitCells(page: PageText, clean: CleanText, tokens: Token[]): Cell[] {
+  const cells: Cell[] = [];
+  let row: Cell[] = [];
+  let tokenStart = 0;
+  for (let tokenEnd = 1; tokenEnd <= tokens.length; tokenEnd++) {
+    if (tokenEnd < tokens.length && tokens[tokenEnd].gap < Gap.Cell) continue;
+    if (tokens[tokenStart].gap === Gap.Line) row = [];
+    const { charStart } = tokens[tokenStart];
+    const { charEnd } = tokens[tokenEnd - 1];
+    const box = getLayoutBox(page, clean.toSourceSpan({ charStart, charEnd }));
+    const cell = { charStart, charEnd, tokenStart, tokenEnd, box, row };
+    row.push(cell);
+    cells.push(cell);
+    tokenStart = tokenEnd;
+  }
+  return cells;
+}
+
+function chooseCellAbove(cell: Cell, candidates: Set<Cell>): Cell | undefined {
+  let nearest: Cell | undefined;
+  let nearestGap = Infinity;
+  for (const candidate of candidates) {
+    const gap = cell.box.y - candidate.box.y - candidate.box.h;
+    const isAbove = gap > -MAX_VERTICAL_OVERLAP * Math.min(cell.box.h, candidate.box.h);
+    // Candidates come from left to right, and the leftmost of a line wins.
+    if (isAbove && gap < MAX_VERTICAL_GAP && gap < nearestGap - 0.5) {
+      nearest = candidate;
+      nearestGap = gap;
+    }
+  }
+  return nearest;
+}
+
+/** Sweeps down the page, remembering the last cell of each unit-wide column. */
+function linkColumns(cells: Cell[]): void {
+  const lastCellByColumn = new Map<number, Cell>();
+  for (const cell of [...cells].sort((first, second) => first.box.y - second.box.y)) {
+    const candidates = new Set<Cell>();
+    for (let column = Math.floor(cell.box.x); column < cell.box.x + cell.box.w; column++) {
+      const candidate = lastCellByColumn.get(column);
+      if (candidate) candidates.add(candidate);
+      lastCellByColumn.set(column, cell);
+    }
+    const above = chooseCellAbove(cell, candidates);
+    if (!above) continue;
+    cell.above = above;
+    if (!above.below || (above.below.row === cell.row && cell.box.x < above.below.box.x)) {
+      above.below = cell;
+    }
+    const columnCounts = [cell.row.length, above.row.length];
+    if (Math.min(...columnCounts) > 1 && Math.abs(columnCounts[0] - columnCounts[1]) <= 1) {
+      cell.header = above.header ?? above;
+    }
+  }
+}
+
+export function analyzeLayout(page: PageText): PageLayout {
+  const clean = cleanText(page.text);
+  const tokens = tokenizeText(clean.text);
+  const cells = splitCells(page, clean, tokens);
+  linkColumns(cells);
+  const cellOfToken = new Array<Cell>(tokens.length);
+  for (const cell of cells) cellOfToken.fill(cell, cell.tokenStart, cell.tokenEnd);
+  return { ...clean, tokens, cells, cellOfToken, amounts: findAmounts(clean.text) };
+}

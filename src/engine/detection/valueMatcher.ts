@@ -1,0 +1,168 @@
+import type { PrivateValue } from '../../types/detection';
+import type { TextSpan } from '../../types/page';
+import { hasNameContext } from './matching/nameContext';
+import { createPatternIndex, MAX_SIMILAR_LENGTH, type PatternIndex } from './matching/patternIndex';
+import { createPatterns, type Pattern } from './matching/patterns';
+import { findAmounts } from './text/amounts';
+import { cleanText } from './text/cleanText';
+import { isCommonWord } from './text/nameWords';
+import { findSpanIndex, getTextBefore } from './text/spans';
+import { getShape, hasDigit, isCapitalized, type Token, tokenizeWords } from './text/tokens';
+
+/** The matched text can differ from `source.value`: a surname alone, or a misread number. */
+export type ValueMatch = TextSpan & { source: PrivateValue };
+
+export type ValueMatcher = {
+  /** Returns sorted matches that do not overlap. */
+  findMatches(text: string): ValueMatch[];
+};
+
+type Search = { text: string; words: Token[]; shapes: string[]; amounts: TextSpan[] };
+/** `first` and `last` are indexes of `Search.words`. */
+type WordMatch = { first: number; last: number; pattern: Pattern };
+
+/** Separators carry meaning here: 1/11/25 is not 11/1/25, and 12.50 is not 1250. */
+const NUMERIC_DATE = /^(\d\d?|\d{4})[-/.](\d\d?)[-/.](\d\d?|(?:19|20)\d\d)$/;
+const DECIMAL_NUMBER = /^\D{0,4}[\d,]{1,20}\.\d\d?\D{0,4}$/;
+const YEAR_OR_FORM_NUMBER = /^(?:(?:19|20)\d\d|1040|1041|1065|109[589]|1120)$/;
+const MAX_SEPARATOR_LENGTH = 3;
+
+/** Two values are the same value when this returns the same string for both. */
+export function normalizeValue({ value }: PrivateValue): string {
+  const text = cleanText(value).text.normalize('NFKC').toLowerCase().replace(/\s+/g, ' ').trim();
+  if (text.includes('@')) return text.replace(/ /g, '');
+  if (NUMERIC_DATE.test(text)) return text.replace(NUMERIC_DATE, '$1/$2/$3');
+  if (DECIMAL_NUMBER.test(text)) return text.replace(/,/g, '');
+  return text.replace(/[-./() ]+/g, (separator, index: number) =>
+    hasDigit(text.charAt(index - 1) + text.charAt(index + separator.length)) ? '' : separator,
+  );
+}
+
+function getSeparator({ text, words }: Search, index: number): string {
+  return text.slice(words[index - 1].charEnd, words[index].charStart);
+}
+
+function conflictsWithAmount({ words, amounts }: Search, match: WordMatch): boolean {
+  const { charStart } = words[match.first];
+  const { charEnd } = words[match.last];
+  const firstAmount = amounts[findSpanIndex(amounts, charStart)];
+  if (!firstAmount || firstAmount.charStart >= charEnd) return false;
+  if (!match.pattern.containsAmount) return true;
+  const lastAmount = amounts[findSpanIndex(amounts, charEnd)];
+  const startsInside = match.first > 0 && firstAmount.charStart < words[match.first - 1].charEnd;
+  return startsInside || (lastAmount !== undefined && lastAmount.charStart < charEnd);
+}
+
+function isPlausible(search: Search, match: WordMatch): boolean {
+  const { first, last, pattern } = match;
+  const words = search.words.slice(first, last + 1);
+  const key = words.map((word) => word.key).join('');
+  if (conflictsWithAmount(search, match)) return false;
+  if (pattern.isNumeric) {
+    // The last four digits of a card or SSN do not make that year private.
+    const isAmbiguous = pattern.source.type !== 'other' && YEAR_OR_FORM_NUMBER.test(key);
+    if (!isAmbiguous) return hasDigit(key);
+    return /(?:[*•#x]|\.\.|ending(?: in)?|card|account)[-: ]{0,2}$/i.test(
+      getTextBefore(search.text, words[0], 12),
+    );
+  }
+
+  const isOrdinary = words.every((word) => word.key.length <= 2 || isCommonWord(word.key));
+  if (!isOrdinary) return key === pattern.key || (key.length > 3 && /[a-z]/.test(key));
+  if (key !== pattern.key) return false;
+  if (words.length > pattern.wordCount) return /^-\n$/.test(getSeparator(search, last));
+  if (pattern.source.type === 'other' && !pattern.source.subtype) return true;
+  if (words.length === 1 && pattern.source.type !== 'other') {
+    return hasNameContext(search.text, search.words, first);
+  }
+  return isCapitalized(words[0].text) || !pattern.isCapitalized;
+}
+
+function findExactMatch(search: Search, index: PatternIndex, first: number): WordMatch | undefined {
+  let longest: WordMatch | undefined;
+  let shape = '';
+  for (let last = first; last < search.words.length; last++) {
+    shape += search.shapes[last];
+    if (!index.mayContinue(shape)) break;
+    for (const pattern of index.findExact(shape)) {
+      const match = { first, last, pattern };
+      if (longest?.last !== last && isPlausible(search, match)) longest = match;
+    }
+  }
+  return longest;
+}
+
+function findSimilarMatch(
+  search: Search,
+  index: PatternIndex,
+  first: number,
+): WordMatch | undefined {
+  const { words, shapes } = search;
+  const isNumeric = hasDigit(words[first].key);
+  if (!isNumeric && (!isCapitalized(words[first].text) || isCommonWord(words[first].key))) return;
+  const continuesNumber = (wordIndex: number) =>
+    wordIndex > 0 &&
+    wordIndex < words.length &&
+    hasDigit(words[wordIndex - 1].key) &&
+    hasDigit(words[wordIndex].key) &&
+    words[wordIndex].charStart - words[wordIndex - 1].charEnd <= MAX_SEPARATOR_LENGTH &&
+    !/[\t\n,:]/.test(getSeparator(search, wordIndex));
+  if (continuesNumber(first)) return;
+
+  let last = first;
+  let shape = shapes[first];
+  while (shape.length <= MAX_SIMILAR_LENGTH && continuesNumber(last + 1)) shape += shapes[++last];
+  return index
+    .findSimilar(shape)
+    .map((pattern) => ({ first, last, pattern }))
+    .find((match) => isPlausible(search, match));
+}
+
+/** Whether the word at `wordIndex` belongs to the name that is matched beside it. */
+function isNameWord(search: Search, match: WordMatch, wordIndex: number): boolean {
+  const word: Token | undefined = search.words[wordIndex];
+  if (!word || !isCapitalized(word.text)) return false;
+  const separatorIndex = wordIndex < match.first ? wordIndex + 1 : wordIndex;
+  const followsInitial = search.words[separatorIndex - 1].key.length === 1;
+  const allowed = followsInitial ? /^(?:\.? ?|')$/ : /^(?:,? |[-',])$/;
+  if (!allowed.test(getSeparator(search, separatorIndex))) return false;
+  const { text } = cleanText(match.pattern.source.value);
+  return tokenizeWords(text).some(({ key }) => key === word.key);
+}
+
+function findWordMatches(search: Search, index: PatternIndex): WordMatch[] {
+  const matches: WordMatch[] = [];
+  let firstFree = 0;
+  for (let first = 0; first < search.words.length; first = Math.max(first + 1, firstFree)) {
+    const match = findExactMatch(search, index, first) ?? findSimilarMatch(search, index, first);
+    if (!match) continue;
+    if (match.pattern.isNamePart) {
+      while (match.first > firstFree && isNameWord(search, match, match.first - 1)) match.first--;
+      while (isNameWord(search, match, match.last + 1)) match.last++;
+    }
+    matches.push(match);
+    firstFree = match.last + 1;
+  }
+  return matches;
+}
+
+/** Finds other occurrences of `values`, in time that is linear in the text. */
+export function createValueMatcher(values: PrivateValue[]): ValueMatcher {
+  const patterns = values.flatMap(createPatterns);
+  // Where a text equals both a whole value and a part of another, the whole value is the source.
+  patterns.sort((first, second) => Number(first.isNamePart) - Number(second.isNamePart));
+  const index = createPatternIndex(patterns);
+  return {
+    findMatches(sourceText) {
+      if (patterns.length === 0) return [];
+      const { text, toSourceSpan } = cleanText(sourceText);
+      const words = tokenizeWords(text);
+      const shapes = words.map((word) => getShape(word.key));
+      const search = { text, words, shapes, amounts: findAmounts(text) };
+      return findWordMatches(search, index).map(({ first, last, pattern }) => ({
+        ...toSourceSpan({ charStart: words[first].charStart, charEnd: words[last].charEnd }),
+        source: pattern.source,
+      }));
+    },
+  };
+}
