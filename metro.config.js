@@ -1,6 +1,3 @@
-const { getDefaultConfig } = require('expo/metro-config');
+const { createMetroConfig } = require('./scripts/createMetroConfig');
 
-const config = getDefaultConfig(__dirname);
-config.resolver.assetExts.push('onnx', 'bin');
-
-module.exports = config;
+module.exports = createMetroConfig(__dirname);

@@ -23,6 +23,8 @@ export type Word = TextSpan & {
   layoutBox: Box;
   /** From 0 to 1. */
   confidence: number;
+  /** The word is at another angle than the page's text, as in a margin stamp. */
+  isTurned?: boolean;
 };
 
 /** What was read on a page. */

@@ -1,4 +1,4 @@
-import type { Quad, Rotation } from '../../types/geometry';
+import type { Quad, Rotation, Size } from '../../types/geometry';
 import type { PageImage } from '../../types/page';
 
 export const FULL_FRAME: Quad = [
@@ -15,6 +15,7 @@ export type PageFilter = 'document' | 'photo';
 export type PageAdjustments = { corners: Quad; filter: PageFilter; rotation: Rotation };
 
 export type PhotoInspection = {
+  size: Size;
   /** `null` when no page is found. */
   corners: Quad | null;
   isBlurred: boolean;
