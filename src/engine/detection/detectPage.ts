@@ -8,6 +8,10 @@ import { type Candidate, resolveOverlaps } from './candidate';
 import type { EntityModel } from './entityModel';
 import { findCandidates } from './findCandidates';
 import type { Specialist } from './specialist';
+import { analyzeTaxForm } from './taxForms/analyzeTaxForm';
+import type { FieldRegion } from './taxForms/fieldRegions';
+import { FIELD_KINDS } from './taxForms/formDefinitions';
+import { mapToPage } from './taxForms/pageMapping';
 import { analyzeLayout, type PageLayout } from './text/layout';
 import { getSpanText } from './text/spans';
 import { createValueMatcher } from './valueMatcher';
@@ -45,18 +49,41 @@ function createFinding(page: PageText, layout: PageLayout, candidate: Candidate)
   };
 }
 
+/** Covers the identity fields that hold handwriting or other ink that OCR could not read. */
+function findUnreadFields(
+  page: PageText,
+  layout: PageLayout,
+  regions: FieldRegion[],
+  hasInk: (box: Box) => boolean,
+): Finding[] {
+  return regions.flatMap(({ field, label, box: layoutBox }) => {
+    const box = mapToPage(page, layoutBox);
+    if (!hasInk(box)) return [];
+    const { charEnd } = layout.toSourceSpan(label);
+    return { ...FIELD_KINDS[field.kind], value: '', charStart: charEnd, charEnd, boxes: [box] };
+  });
+}
+
 /** Finds the private values of `page`. Rejects when a model fails. */
 export async function detectPage(
   page: PageText,
   { entityModel, specialist }: DetectionModels,
-  { signal }: DetectionOptions = {},
+  { signal, hasInk }: DetectionOptions = {},
 ): Promise<PageDetection> {
   const layout = analyzeLayout(page);
   const entities = await entityModel.findEntities(layout, signal);
   const specialistFields = (await specialist?.findFields(layout, signal)) ?? [];
   if (signal?.aborted) throw new CanceledError();
 
-  const ranked = findCandidates(layout, entities, specialistFields);
+  const { taxForm, regions, fieldValues } = analyzeTaxForm(layout);
+  const ranked = findCandidates(layout, { entities, specialistFields, fieldValues });
   const candidates = propagateCandidates(layout.text, resolveOverlaps(layout.text, ranked));
-  return { findings: candidates.map((found) => createFinding(page, layout, found)), taxForm: null };
+  const findings = [
+    ...(hasInk ? findUnreadFields(page, layout, regions, hasInk) : []),
+    ...candidates.map((candidate) => createFinding(page, layout, candidate)),
+  ];
+  return {
+    findings: findings.sort((first, second) => first.charStart - second.charStart),
+    taxForm,
+  };
 }

@@ -15,6 +15,9 @@ import type { PageLayout } from './text/layout';
 import { findNumberRuns } from './text/numberRuns';
 import { findSpanIndex } from './text/spans';
 
+/** What the entity model, the specialist and a tax form's identity fields gave. */
+type OtherCandidates = Record<'entities' | 'specialistFields' | 'fieldValues', Candidate[]>;
+
 /** "Account 002 799 6742" has a phone number's shape, but its label knows better. */
 function applyLabel(layout: PageLayout, findLabel: LabelFinder, candidate: Candidate): Candidate {
   const kind = findLabel(findSpanIndex(layout.tokens, candidate.charStart))?.kind;
@@ -32,8 +35,7 @@ function applyLabel(layout: PageLayout, findLabel: LabelFinder, candidate: Candi
  */
 export function findCandidates(
   layout: PageLayout,
-  entities: Candidate[],
-  specialistFields: Candidate[],
+  { entities, specialistFields, fieldValues }: OtherCandidates,
 ): Candidate[] {
   const { text } = layout;
   const findLabel = createLabelFinder(layout);
@@ -61,5 +63,6 @@ export function findCandidates(
     ...detectBareSsns(layout),
     ...detectUnlabelledNumbers(layout, runs),
     ...joinCandidates(text, names),
+    ...fieldValues,
   ];
 }

@@ -26,30 +26,32 @@ export type PageLayout = CleanText & {
   /** Parallel to `tokens`. */
   cellOfToken: Cell[];
   amounts: TextSpan[];
+  /** Returns the bounds of the words that `span` touches. They must be on one line. */
+  getLayoutBox(span: TextSpan): Box;
 };
 
 const MAX_VERTICAL_GAP = 2.6;
 /** The share of a cell's height by which the cell above may reach into it. */
 const MAX_VERTICAL_OVERLAP = 0.6;
 
-export function uniteBoxes(first: Box, second: Box): Box {
-  const x = Math.min(first.x, second.x);
-  const y = Math.min(first.y, second.y);
-  const w = Math.max(first.x + first.w, second.x + second.w) - x;
-  const h = Math.max(first.y + first.h, second.y + second.h) - y;
-  return { x, y, w, h };
-}
-
-function getLayoutBox({ words }: PageText, span: TextSpan): Box {
-  let index = findSpanIndex(words, span.charStart);
-  let box = words[index].layoutBox;
-  while (++index < words.length && words[index].charStart < span.charEnd) {
-    box = uniteBoxes(box, words[index].layoutBox);
+function getWordBounds({ words }: PageText, span: TextSpan): Box {
+  let [left, right, top, height, count] = [Infinity, -Infinity, 0, 0, 0];
+  for (
+    let index = findSpanIndex(words, span.charStart);
+    words[index]?.charStart < span.charEnd;
+    index++
+  ) {
+    const { x, y, w, h } = words[index].layoutBox;
+    left = Math.min(left, x);
+    right = Math.max(right, x + w);
+    top += y;
+    height += h;
+    count += 1;
   }
-  return box;
+  return { x: left, y: top / count, w: right - left, h: height / count };
 }
 
-function splitCells(page: PageText, clean: CleanText, tokens: Token[]): Cell[] {
+function splitCells(tokens: Token[], getLayoutBox: PageLayout['getLayoutBox']): Cell[] {
   const cells: Cell[] = [];
   let row: Cell[] = [];
   let tokenStart = 0;
@@ -58,7 +60,7 @@ function splitCells(page: PageText, clean: CleanText, tokens: Token[]): Cell[] {
     if (tokens[tokenStart].gap === Gap.Line) row = [];
     const { charStart } = tokens[tokenStart];
     const { charEnd } = tokens[tokenEnd - 1];
-    const box = getLayoutBox(page, clean.toSourceSpan({ charStart, charEnd }));
+    const box = getLayoutBox({ charStart, charEnd });
     const cell = { charStart, charEnd, tokenStart, tokenEnd, box, row };
     row.push(cell);
     cells.push(cell);
@@ -108,9 +110,10 @@ function linkColumns(cells: Cell[]): void {
 export function analyzeLayout(page: PageText): PageLayout {
   const clean = cleanText(page.text);
   const tokens = tokenizeText(clean.text);
-  const cells = splitCells(page, clean, tokens);
+  const getLayoutBox = (span: TextSpan) => getWordBounds(page, clean.toSourceSpan(span));
+  const cells = splitCells(tokens, getLayoutBox);
   linkColumns(cells);
   const cellOfToken = new Array<Cell>(tokens.length);
   for (const cell of cells) cellOfToken.fill(cell, cell.tokenStart, cell.tokenEnd);
-  return { ...clean, tokens, cells, cellOfToken, amounts: findAmounts(clean.text) };
+  return { ...clean, tokens, cells, cellOfToken, amounts: findAmounts(clean.text), getLayoutBox };
 }

@@ -1,0 +1,41 @@
+import type { RecognizedTaxForm } from '../../../types/taxForm';
+import type { Candidate } from '../candidate';
+import type { PageLayout } from '../text/layout';
+import { findBoxValues } from './boxValues';
+import { type FieldRegion, findFieldRegions } from './fieldRegions';
+import { getFieldValues } from './fieldValues';
+import { COMMON_FIELDS } from './formDefinitions';
+import { findFormItems } from './formItems';
+import { createPhraseSearch } from './phraseSearch';
+import { countIdentityLabels, recognizeForm } from './recognizeForm';
+
+export type TaxFormAnalysis = {
+  /** Its boxes have offsets of the page's own text. */
+  taxForm: RecognizedTaxForm | null;
+  regions: FieldRegion[];
+  fieldValues: Candidate[];
+};
+
+const NO_TAX_FORM: TaxFormAnalysis = { taxForm: null, regions: [], fieldValues: [] };
+const TAX_WORD = /tax|omb|1099|109[58]|w-?[249]\b/i;
+/** Every form of the IRS has a control number with this prefix. */
+const IRS_CONTROL_NUMBER = /\b1545-\d{4}\b/;
+const MIN_IDENTITY_LABEL_COUNT = 2;
+
+/** An IRS form that has no definition still gets the common identity fields covered. */
+export function analyzeTaxForm(layout: PageLayout): TaxFormAnalysis {
+  if (!TAX_WORD.test(layout.text)) return NO_TAX_FORM;
+  const search = createPhraseSearch(layout);
+  const identityLabelCount = countIdentityLabels(layout, search);
+  const form = recognizeForm(layout, search, identityLabelCount);
+  const isOtherForm =
+    identityLabelCount >= MIN_IDENTITY_LABEL_COUNT && IRS_CONTROL_NUMBER.test(layout.text);
+  if (!form && !isOtherForm) return NO_TAX_FORM;
+
+  const items = findFormItems(layout, search, form?.fields ?? COMMON_FIELDS, form?.boxes ?? []);
+  const regions = findFieldRegions(items);
+  const fieldValues = regions.flatMap((region) => getFieldValues(layout, region));
+  if (!form) return { taxForm: null, regions, fieldValues };
+  const boxes = findBoxValues(items, form).map((box) => ({ ...box, ...layout.toSourceSpan(box) }));
+  return { taxForm: { title: form.title, plan: form.plan, boxes }, regions, fieldValues };
+}

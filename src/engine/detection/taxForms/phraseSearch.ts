@@ -1,0 +1,59 @@
+import { distance } from 'fastest-levenshtein';
+import type { TextSpan } from '../../../types/page';
+import type { PageLayout } from '../text/layout';
+import { findSpanIndex } from '../text/spans';
+import { getShape } from '../text/tokens';
+
+/** Returns each occurrence of `phrase`, widened to whole tokens. */
+export type PhraseSearch = (phrase: string) => TextSpan[];
+
+/** A phrase may have one misread character for each this many characters. */
+const CHARACTERS_PER_ERROR = 11;
+
+/** Searches without regard to case, spaces, punctuation and a few misread characters. */
+export function createPhraseSearch({ tokens }: PageLayout): PhraseSearch {
+  const words = tokens.filter((token) => token.isAlphanumeric);
+  const shapes = words.map((word) => getShape(word.key));
+  const compactText = shapes.join('');
+  let offset = 0;
+  const compactSpans = shapes.map(({ length }) => ({
+    charStart: offset,
+    charEnd: (offset += length),
+  }));
+
+  function findStarts(shape: string): Set<number> {
+    const maxErrorCount = Math.floor(shape.length / CHARACTERS_PER_ERROR);
+    // With n errors, one of n + 1 parts is intact.
+    const partLength = Math.floor(shape.length / (maxErrorCount + 1));
+    const starts = new Set<number>();
+    for (let partStart = 0; partStart + partLength <= shape.length; partStart += partLength) {
+      const part = shape.slice(partStart, partStart + partLength);
+      let index = compactText.indexOf(part, partStart);
+      for (; index >= 0; index = compactText.indexOf(part, index + partLength)) {
+        const start = index - partStart;
+        const found = compactText.slice(start, start + shape.length);
+        if (distance(found, shape) <= maxErrorCount) starts.add(start);
+      }
+    }
+    return starts;
+  }
+
+  return (phrase) => {
+    const shape = phrase
+      .toLowerCase()
+      .split(/[^a-z\d]+/)
+      .map(getShape)
+      .join('');
+    const slack = shape.length < CHARACTERS_PER_ERROR ? 0 : 1;
+    return [...findStarts(shape)].flatMap((start) => {
+      const end = start + shape.length;
+      const first = findSpanIndex(compactSpans, start + slack);
+      const last = findSpanIndex(compactSpans, end - 1 - slack);
+      // OCR joins a box's number to its label, but a phrase does not start inside a word.
+      const prefix = words[first].key.slice(0, Math.max(0, start - compactSpans[first].charStart));
+      const isWhole = slack > 0 || compactSpans[last].charEnd === end;
+      if (!isWhole || !/^(?:\d{0,2}[a-f]?|form)$/.test(prefix)) return [];
+      return { charStart: words[first].charStart, charEnd: words[last].charEnd };
+    });
+  };
+}
