@@ -52,6 +52,8 @@ def send_alert(dependency: str, reason: str) -> None:
 
 def _record_failure(dependency: str, reason: str) -> None:
     now = datetime.now(UTC)
+    # A deadline can end in the middle of a transaction.
+    db.session.rollback()
     db.session.execute(
         insert(DependencyFailure)
         .values(dependency=dependency, failure_count=0, window_started_at=now)

@@ -16,7 +16,7 @@ class JsonFormatter(logging.Formatter):
             "level": record.levelname,
             "logger": record.name,
             "pid": record.process,
-            "message": record.getMessage(),
+            "message": _get_safe_message(record),
             **getattr(record, "fields", {}),
         }
         if record.exc_info and record.exc_info[0]:
@@ -26,6 +26,14 @@ class JsonFormatter(logging.Formatter):
                 for frame in traceback.extract_tb(record.exc_info[2])
             ]
         return json.dumps(entry)
+
+
+def _get_safe_message(record: logging.LogRecord) -> str:
+    message = record.getMessage()
+    # Gunicorn quotes the line that it cannot parse, which is the body if Content-Length is wrong.
+    if record.name == "gunicorn.error" and message.startswith("Invalid request"):
+        return "Invalid HTTP request."
+    return message
 
 
 def build_logging_config(level: str) -> dict[str, Any]:

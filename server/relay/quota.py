@@ -28,6 +28,8 @@ _is_in_flight = (Reservation.state == ReservationState.RESERVED) & (
 _question_count = func.count(Reservation.question_id.distinct())
 
 # Every ask runs these statements, so they are built once.
+_SELECT_SUBSCRIPTION = select(Subscription).where(Subscription.id == bindparam("subscription_id"))
+_LOCK_SUBSCRIPTION = _SELECT_SUBSCRIPTION.with_for_update()
 _SELECT_USAGE = select(
     _question_count.filter(_is_charged), _question_count.filter(_is_charged | _is_in_flight)
 ).where(
@@ -64,6 +66,11 @@ def get_entitlement(subscription_id: UUID) -> Entitlement:
     charged_count, _ = _count_questions(subscription, now)
     db.session.commit()
     return build_entitlement(subscription, charged_count, now)
+
+
+def check_subscription_exists(subscription_id: UUID) -> None:
+    _get_subscription(subscription_id)
+    db.session.commit()
 
 
 def reserve_question(subscription_id: UUID, fingerprint: RequestFingerprint | None) -> Reservation:
@@ -122,7 +129,8 @@ def clean_up_reservations() -> None:
 
 
 def _get_subscription(subscription_id: UUID, *, lock: bool = False) -> Subscription:
-    subscription = db.session.get(Subscription, subscription_id, with_for_update=lock)
+    statement = _LOCK_SUBSCRIPTION if lock else _SELECT_SUBSCRIPTION
+    subscription = db.session.scalar(statement, {"subscription_id": subscription_id})
     if subscription is None:
         raise ApiError(ErrorCode.UNAUTHORIZED, "The token's subscription does not exist.")
     return subscription

@@ -1,8 +1,10 @@
 from datetime import timedelta
+from uuid import uuid4
 
 import jwt
 import pytest
 
+from relay.tokens import Identity, issue_tokens
 from tests.support.install import Install, get_error
 
 UNAUTHORIZED = (401, "unauthorized")
@@ -48,6 +50,13 @@ def test_a_refresh_token_expires_after_90_days(clock, subscriber):
     clock.shift(timedelta(days=91))
 
     assert get_error(subscriber.refresh_session()) == UNAUTHORIZED
+
+
+def test_does_not_renew_a_session_whose_subscription_is_gone(app, install):
+    with app.app_context():
+        install.refresh_token = issue_tokens(Identity(install.id, uuid4())).refresh_token
+
+    assert get_error(install.refresh_session()) == UNAUTHORIZED
 
 
 def test_a_refresh_token_cannot_ask(subscriber):

@@ -2,7 +2,10 @@
 
 import base64
 import re
+import socket
 from types import SimpleNamespace
+from unittest import mock
+from urllib.parse import urlsplit
 from uuid import uuid4
 
 import pytest
@@ -29,58 +32,79 @@ UPSTREAM_RESPONSES = [
 ]
 
 
-@pytest.fixture(scope="module")
-def scenario(relay, second_relay, openai, google_play, mail_server, database_proxy, redis_proxy):
-    install = Install(HttpClient(relay.url))
-    receipt = google_play.add_purchase()
-    install.verify_receipt(receipt)
-    error_codes = set()
+class MarkerInstall(Install):
+    """Puts the marker in every ask, and records the error codes that come back."""
 
-    def send_marker(key=None, **fields):
+    def __init__(self, client):
+        super().__init__(client)
+        self.error_codes = set()
+
+    def send_marker(self, idempotency_key=None, **fields):
         fields = {"text": MARKER, "question": MARKER, **fields}
-        error_codes.add(install.ask_question(key or uuid4().hex, **fields).json.get("code"))
+        code = self.ask_question(idempotency_key or uuid4().hex, **fields).json.get("code")
+        self.error_codes.add(code)
+        return code
 
-    for response in UPSTREAM_RESPONSES:
-        openai.response = response
-        send_marker()
-    openai.reset()
-    wait_until(lambda: mail_server.messages)
 
-    send_marker("key")
-    send_marker("key", question=f"Another {MARKER}")
-    send_marker(installId="another-install")
-    send_marker(question=MARKER * 200)
-    send_marker(text=[MARKER])
+def send_invalid_requests(install):
+    install.send_marker("key")
+    install.send_marker("key", question=f"Another {MARKER}")
+    install.send_marker(installId="another-install")
+    install.send_marker(question=MARKER * 200)
+    install.send_marker(text=[MARKER])
     json_headers = {**install.headers, "Content-Type": "application/json"}
     install.client.post("/ask", data=f'{{"text": "{MARKER}', headers=json_headers)
-    error_codes.add(Install(install.client).ask_question(text=MARKER).json["code"])
+    with mock.patch.object(install, "token", "malformed"):
+        install.send_marker()
+
+
+def send_body_past_content_length(relay):
+    """Gunicorn parses such a body as the next request on the connection."""
+    url = urlsplit(relay.url)
+    head = f"POST /ask HTTP/1.1\r\nHost: {url.netloc}\r\nContent-Length: 0\r\n\r\n"
+    with socket.create_connection((url.hostname, url.port), timeout=60) as connection:
+        connection.sendall(f'{head}{{"text": "{MARKER}"}}\r\n\r\n'.encode())
+        assert b"400 Bad Request" in connection.makefile("rb").read()
+
+
+def send_until_error(install, error_code):
+    assert any(install.send_marker() == error_code for _ in range(2000))
+
+
+@pytest.fixture(scope="module")
+def scenario(relay, second_relay, openai, google_play, mail_server, database_proxy, redis_proxy):
+    install = MarkerInstall(HttpClient(relay.url))
+    receipt = google_play.add_purchase()
+    with mock.patch.object(google_play, "failure_status", 503):
+        install.verify_receipt(receipt)
+    install.verify_receipt(receipt)
+
+    for response in UPSTREAM_RESPONSES:
+        with mock.patch.object(openai, "response", response):
+            install.send_marker()
+    wait_until(lambda: mail_server.messages)
+
+    openai.pause_responses()
+    with mock.patch.object(install, "client", HttpClient(second_relay.url)):
+        install.send_marker()
+    openai.resume_responses()
 
     for proxy in (database_proxy, redis_proxy):
         proxy.refuse_connections()
-        send_marker()
+        install.send_marker()
         proxy.forward_traffic()
 
-    openai.pause_responses()
-    install.client = HttpClient(second_relay.url)
-    send_marker()
-    install.client = HttpClient(relay.url)
-    openai.resume_responses()
-
-    for _ in range(50):
-        send_marker()
-    google_play.failure_status = 503
-    install.verify_receipt(receipt)
-    google_play.failure_status = None
+    send_invalid_requests(install)
+    send_body_past_content_length(relay)
+    send_until_error(install, "quota_used")
     google_play.update_purchase(receipt, "EXPIRED", expiry_days=0)
     install.verify_receipt(receipt)
-    wait_until(lambda: [send_marker() for _ in range(50)] and "rate_limited" in error_codes)
+    send_until_error(install, "rate_limited")
 
     return SimpleNamespace(
-        error_codes=error_codes,
+        error_codes=install.error_codes,
         credentials=[receipt, install.token, install.refresh_token],
-        mail="".join(
-            message["Subject"] + message.get_content() for message in mail_server.messages
-        ),
+        mail="".join(mail["Subject"] + mail.get_content() for mail in mail_server.messages),
     )
 
 
