@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { PDFDocument } from 'pdf-lib';
+import { PDFDocument } from '@cantoo/pdf-lib';
 import type { Specialist } from '../../src/engine/detection/specialist';
 import { buildRedactedPdf } from '../../src/engine/export/documentExports';
 import { ImportError } from '../../src/engine/import/importer';

@@ -8,11 +8,11 @@
 import { mkdir, readFile } from 'node:fs/promises';
 import path from 'node:path';
 import {
+  type PDFArray,
   PDFDict,
   PDFDocument,
   type PDFFont,
   PDFName,
-  type PDFArray,
   type PDFNumber,
   type PDFPage,
   rgb,

@@ -70,6 +70,7 @@ function readPngHeader(bytes: Uint8Array): ImageHeader {
 function readWebpHeader(bytes: Uint8Array): ImageHeader {
   const readBits = (offset: number, shift: number, count: number): number =>
     (createDataView(bytes).getUint32(offset, true) >>> shift) & (2 ** count - 1);
+  if (readBits(4, 0, 31) > bytes.length) throw new RangeError('The WebP file is truncated');
   switch (readLatin1(bytes, 12, 4)) {
     case 'VP8X':
       return { width: readBits(24, 0, 24) + 1, height: readBits(27, 0, 24) + 1 };

@@ -19,7 +19,7 @@ export function selectLineLevel(page: GrayPage, line: TextLine, format: StripFor
 
 /**
  * Straightens `crops` and sets them side by side. They must be sorted and share a pyramid level.
- * Resolves to `strip` for the line reader and `colorStrip` for PP-OCR.
+ * Resolves to `grayStrip` for the detector, `strip` for the reader and `colorStrip` for PP-OCR.
  */
 export function cropStrip(
   { cropper }: RecognitionModels,

@@ -1,3 +1,4 @@
+import type { Point } from '../../types/geometry';
 import { getWeightedQuantile } from './statistics';
 import { type CenterPoint, createTextLine, type TextLine } from './textLine';
 
@@ -13,6 +14,8 @@ const MIN_LENGTH_FOR_ANGLE = 6;
 /** A band shorter than this is one character, and follows the page's direction. */
 const MIN_LENGTH_FOR_DIRECTION = 1.7;
 const MAX_SNAP_ANGLE = 0.3;
+/** The two halves of one band are 0.3 cap heights apart, and two lines at least 1.2. */
+const MIN_LINE_PITCH = 0.7;
 
 function getMeanPoint(samples: BandSample[]): CenterPoint {
   let [x, y, capHeight, width] = [0, 0, 0, 0];
@@ -62,34 +65,72 @@ function chooseAngle({ angle, length }: Band, pageAngle: number): number {
   return isSnapped ? angle - deviation : angle;
 }
 
-function traceLine({ samples, center }: Band, angle: number): TextLine {
-  const [cos, sin] = [Math.cos(angle), Math.sin(angle)];
-  const project = (point: CenterPoint): number => point.x * cos + point.y * sin;
+function projectPoint({ x, y }: CenterPoint, direction: Point): number {
+  return x * direction.x + y * direction.y;
+}
+
+/** Cuts the band into bins of about `KNOT_SPACING`, from `start` to `end` along `direction`. */
+function sliceBand(
+  { samples, center }: Band,
+  direction: Point,
+): { start: number; end: number; bins: BandSample[][] } {
   let [start, end] = [Infinity, -Infinity];
   for (const sample of samples) {
-    const reach = Math.max(Math.abs(cos * sample.width) / 2, 1);
-    start = Math.min(start, project(sample) - reach);
-    end = Math.max(end, project(sample) + reach);
+    const reach = Math.max(Math.abs(direction.x * sample.width) / 2, 1);
+    const position = projectPoint(sample, direction);
+    start = Math.min(start, position - reach);
+    end = Math.max(end, position + reach);
   }
-
   const binCount = Math.max(1, Math.round((end - start) / (center.capHeight * KNOT_SPACING)));
   const bins = Array.from({ length: binCount }, (): BandSample[] => []);
   for (const sample of samples) {
-    bins[Math.floor(((project(sample) - start) / (end - start)) * binCount)].push(sample);
+    const share = (projectPoint(sample, direction) - start) / (end - start);
+    bins[Math.floor(share * binCount)].push(sample);
   }
-  const knots = bins.filter((bin) => bin.length > 0).map(getMeanPoint);
-  const moveKnot = (knot: CenterPoint, position: number): CenterPoint => ({
-    ...knot,
-    x: knot.x + (position - project(knot)) * cos,
-    y: knot.y + (position - project(knot)) * sin,
-  });
-  const lastKnot = knots[knots.length - 1];
-  return createTextLine([moveKnot(knots[0], start), ...knots, moveKnot(lastKnot, end)]);
+  return { start, end, bins: bins.filter((bin) => bin.length > 0) };
 }
 
-/** Fits one line to each band. A line may point against its reading direction. */
+/** Returns the position along `normal` that separates two lines in `bin`, if it holds two. */
+function findDivide(bin: BandSample[], center: CenterPoint, normal: Point): number | undefined {
+  const middle = projectPoint(center, normal);
+  const [upper, lower] = partitionSamples(bin, normal, middle);
+  if (upper.length === 0 || lower.length === 0) return undefined;
+  const [top, bottom] = [upper, lower].map((half) => projectPoint(getMeanPoint(half), normal));
+  return bottom - top > MIN_LINE_PITCH * center.capHeight ? (top + bottom) / 2 : undefined;
+}
+
+function partitionSamples(samples: BandSample[], direction: Point, divide: number): BandSample[][] {
+  const halves: BandSample[][] = [[], []];
+  for (const sample of samples)
+    halves[Number(projectPoint(sample, direction) > divide)].push(sample);
+  return halves;
+}
+
+/** Returns the band's center line, or several where the bands of neighboring lines touch. */
+function traceLines(band: Band, pageAngle: number): TextLine[] {
+  const angle = chooseAngle(band, pageAngle);
+  const direction = { x: Math.cos(angle), y: Math.sin(angle) };
+  const normal = { x: -direction.y, y: direction.x };
+  const { start, end, bins } = sliceBand(band, direction);
+  const knots = bins.map(getMeanPoint);
+  for (const [index, bin] of bins.entries()) {
+    const divide = findDivide(bin, knots[index], normal);
+    if (divide === undefined) continue;
+    const halves = partitionSamples(band.samples, normal, divide);
+    return halves.flatMap((half) => traceLines(measureBand(half), pageAngle));
+  }
+
+  const moveKnot = (knot: CenterPoint, position: number): CenterPoint => {
+    const distance = position - projectPoint(knot, direction);
+    return { ...knot, x: knot.x + distance * direction.x, y: knot.y + distance * direction.y };
+  };
+  const lastKnot = knots[knots.length - 1];
+  return [createTextLine([moveKnot(knots[0], start), ...knots, moveKnot(lastKnot, end)])];
+}
+
+/** Fits lines to the bands. A line may point against its reading direction. */
 export function fitLines(samplesByBand: BandSample[][]): TextLine[] {
   const bands = samplesByBand.map(measureBand);
   const pageAngle = estimatePageAngle(bands);
-  return bands.map((band) => traceLine(band, chooseAngle(band, pageAngle)));
+  return bands.flatMap((band) => traceLines(band, pageAngle));
 }

@@ -1,18 +1,25 @@
 import type { GrayPage } from './grayPage';
-import { detectLines } from './lineDetector';
 import { type ReadLine, readLines } from './lineReader';
+import { searchLines } from './lineSearch';
 import type { RecognitionModels } from './models';
 import { countReliableCharacters, getLineRotation } from './orientation';
 import { sumValues } from './statistics';
 import {
-  containsPoint,
+  getLineAngle,
   getLineCenter,
-  getRangeBounds,
+  hasSimilarAngle,
+  type LineWord,
+  projectOntoLine,
   reverseLine,
   type TextLine,
 } from './textLine';
 
 const MIN_UPSIDE_DOWN_SHARE = 0.3;
+const MIN_LEGIBLE_CHARACTER_COUNT = 1.5;
+const MIN_SYMBOL_CONFIDENCE = 0.8;
+/** In cap heights. */
+const MIN_UNREAD_LINE_LENGTH = 2;
+const MAX_FRAGMENT_DEPTH = 0.7;
 
 /** The detector does not know which end of a line is its start, so suspect lines get both tries. */
 async function readInBestDirection(
@@ -34,13 +41,34 @@ async function readInBestDirection(
   });
 }
 
-/** A large line replaces the lines inside it when it reads better than they do. */
-function mergeLargeLine(lines: ReadLine[], largeLine: ReadLine): ReadLine[] {
-  const bounds = getRangeBounds(largeLine.line, { start: 0, end: largeLine.line.length });
-  const isInside = ({ line }: ReadLine): boolean => containsPoint(bounds, getLineCenter(line));
-  const insideCount = sumValues(lines.filter(isInside), countReliableCharacters);
-  if (countReliableCharacters(largeLine) <= Math.max(insideCount, 1)) return lines;
-  return [...lines.filter((line) => !isInside(line)), largeLine];
+/** Lone specks and leader dots read as punctuation. */
+function isNoise({ line, words }: ReadLine): boolean {
+  const isMeaningful = ({ text, confidence }: LineWord): boolean =>
+    /[\p{L}\d]/u.test(text) || (confidence > MIN_SYMBOL_CONFIDENCE && /[^.,'_]/.test(text));
+  return words.length > 0 ? !words.some(isMeaningful) : line.length < MIN_UNREAD_LINE_LENGTH;
+}
+
+/**
+ * An alternative replaces the fragments that the first pass found of it, when it reads better
+ * than they do. Legible print of another size or angle, as under a watermark, is no fragment.
+ */
+function mergeAlternative(lines: ReadLine[], alternative: ReadLine): ReadLine[] {
+  const { line } = alternative;
+  const isFragment = (other: ReadLine): boolean => {
+    const center = getLineCenter(other.line);
+    const { offset, depth } = projectOntoLine(line, center);
+    const reach = (other.line.length * center.capHeight) / getLineCenter(line).capHeight / 2;
+    if (Math.abs(depth) > MAX_FRAGMENT_DEPTH || offset < -reach || offset > line.length + reach) {
+      return false;
+    }
+    const isSmaller = center.capHeight < getLineCenter(line).capHeight / 2;
+    const isSeparate = isSmaller || !hasSimilarAngle(line, getLineAngle(other.line));
+    return !isSeparate || countReliableCharacters(other) < MIN_LEGIBLE_CHARACTER_COUNT;
+  };
+  const fragments = new Set(lines.filter(isFragment));
+  const fragmentCount = sumValues([...fragments], countReliableCharacters);
+  if (countReliableCharacters(alternative) <= Math.max(fragmentCount, 1)) return lines;
+  return [...lines.filter((other) => !fragments.has(other)), alternative];
 }
 
 /** Finds and reads every line of `page`, at any size and angle. */
@@ -49,7 +77,10 @@ export async function readPage(
   page: GrayPage,
   signal?: AbortSignal,
 ): Promise<ReadLine[]> {
-  const { lines, largeLines } = await detectLines(models, page);
-  const results = await readInBestDirection(models, page, [...lines, ...largeLines], signal);
-  return results.slice(lines.length).reduce(mergeLargeLine, results.slice(0, lines.length));
+  const { lines, alternatives } = await searchLines(models, page);
+  const results = await readInBestDirection(models, page, [...lines, ...alternatives], signal);
+  return results
+    .slice(lines.length)
+    .reduce(mergeAlternative, results.slice(0, lines.length))
+    .filter((result) => !isNoise(result));
 }

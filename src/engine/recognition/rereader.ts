@@ -12,7 +12,6 @@ const MIN_TRUSTED_CONFIDENCE = 0.9;
 /** In cap heights. */
 const CROP_MARGIN = 0.1;
 const HALF_CHARACTER_WIDTH = 0.4;
-const MIN_UNREAD_LINE_LENGTH = 2;
 /** Keeps one model's certainty from overruling the other model altogether. */
 const PROBABILITY_FLOOR = 0.002;
 
@@ -74,9 +73,9 @@ function isDoubtful(word: DecodedWord | undefined): boolean {
   return word !== undefined && word.confidence < MIN_TRUSTED_CONFIDENCE;
 }
 
-/** A long band in which the line reader saw nothing counts as one doubtful word. */
+/** A line in which the line reader saw nothing counts as one doubtful word. */
 function getWordsToCheck({ line, words }: ReadLine): DecodedWord[] {
-  if (words.length > 0 || line.length < MIN_UNREAD_LINE_LENGTH) return words;
+  if (words.length > 0) return words;
   const range = { start: -LINE_MARGIN, end: line.length + LINE_MARGIN };
   return [{ text: '', start: 0, end: line.length, confidence: 0, range }];
 }

@@ -42,6 +42,11 @@ export function getLineAngle({ knots }: TextLine): number {
   return Math.atan2(last.y - first.y, last.x - first.x);
 }
 
+/** Whether `line` is within 15 degrees of `angle` or of its opposite. */
+export function hasSimilarAngle(line: TextLine, angle: number): boolean {
+  return Math.abs(Math.sin(getLineAngle(line) - angle)) < Math.sin(Math.PI / 12);
+}
+
 /** Returns the center at `offset`, and the vector from there that points one cap height down. */
 export function locateOffset(
   { knots }: TextLine,
@@ -80,6 +85,17 @@ export function getRangeBounds(
     return [-ASCENT, DESCENT].map((down) => ({ x: x + downX * down, y: y + downY * down }));
   });
   return getEnclosingBox(corners.map((corner) => ({ ...transform(corner), w: 0, h: 0 })));
+}
+
+/** Returns the offset of `point` along the line's chord, and its distance below, in cap heights. */
+export function projectOntoLine(line: TextLine, point: Point): { offset: number; depth: number } {
+  const center = getLineCenter(line);
+  const angle = getLineAngle(line);
+  const [x, y] = [(point.x - center.x) / center.capHeight, (point.y - center.y) / center.capHeight];
+  return {
+    offset: line.length / 2 + x * Math.cos(angle) + y * Math.sin(angle),
+    depth: y * Math.cos(angle) - x * Math.sin(angle),
+  };
 }
 
 export function containsPoint(box: Box, { x, y }: Point): boolean {

@@ -3,7 +3,9 @@ import type { PageText, Word } from '../../../types/page';
 import { clampValue } from '../../redaction/boxGeometry';
 import { rotateBox } from '../orientation';
 import { getRangeBounds, type WordLine } from '../textLine';
+import { separateColumns } from './columns';
 import { createLayoutTransform } from './deskew';
+import { pairFormFields } from './formFields';
 import { groupRows, type PlacedWord } from './rows';
 
 /** A line that is steeper than this after deskewing stands outside the page's rows. */
@@ -54,7 +56,9 @@ export function buildPageText(lines: WordLine[], page: Size, rotation: Rotation)
     return Math.abs(last.y - first.y) < MAX_ROW_SLOPE * (last.x - first.x);
   };
 
-  const rows = groupRows(readLines.filter(isLevel).map(placeWords));
+  const rows = pairFormFields(
+    separateColumns(groupRows(readLines.filter(isLevel).map(placeWords))),
+  );
   const levelRows = rows.map((row) => row.map(({ words }) => words));
   const turnedRows = readLines
     .filter((line) => !isLevel(line))

@@ -29,12 +29,12 @@ export function getCellText({ words }: Cell): string {
 }
 
 /** Negative where the cells overlap. */
-export function getHorizontalGap(first: Cell, second: Cell): number {
+function getHorizontalGap(first: Cell, second: Cell): number {
   return Math.max(first.box.x, second.box.x) - Math.min(getRight(first), getRight(second));
 }
 
 /** The height is the words' mean, which a slight curve of the line does not inflate. */
-function createCell(words: PlacedWord[]): Cell {
+export function createCell(words: PlacedWord[]): Cell {
   const boxes = words.map(({ layoutBox }) => layoutBox);
   const y = sumValues(boxes, (box) => box.y) / boxes.length;
   const h = sumValues(boxes, (box) => box.h) / boxes.length;
@@ -51,6 +51,14 @@ function joinCloseCells(cells: Cell[], maxGap: number): Cell[] {
   return groups.map(createCell);
 }
 
+/** `maxGap` is in line heights. */
+export function splitAtGaps(words: PlacedWord[], maxGap: number): Cell[] {
+  return joinCloseCells(
+    words.map((word) => createCell([word])),
+    maxGap,
+  );
+}
+
 /** Compares with the row's nearest cell, so that a row may drift across a curled page. */
 function getRowDeviation(row: Row, cell: Cell): number {
   const nearest = row.reduce((best, other) =>
@@ -63,12 +71,7 @@ function getRowDeviation(row: Row, cell: Cell): number {
 
 /** Groups lines of words into rows, from top to bottom. */
 export function groupRows(lines: PlacedWord[][]): Row[] {
-  const cells = lines.flatMap((words) =>
-    joinCloseCells(
-      words.map((word) => createCell([word])),
-      MAX_WORD_GAP,
-    ),
-  );
+  const cells = lines.flatMap((words) => splitAtGaps(words, MAX_WORD_GAP));
   const rows: Row[] = [];
   for (const cell of cells.sort((first, second) => getMiddle(first) - getMiddle(second))) {
     const row = rows.at(-1);

@@ -1,0 +1,223 @@
+import { degrees, grayscale } from '@cantoo/pdf-lib';
+import { createNodeEngine } from '../../../evaluation/runtime/nodeEngine';
+import { createRecognizer } from '../../../src/engine/recognition/createRecognizer';
+import { getSpanBoxes } from '../../../src/engine/recognition/spanBoxes';
+import { CanceledError } from '../../../src/engine/runtime/scheduling';
+import { drawPage, measureInkCoverage, recognizePage } from '../../../test/recognition/drawnPages';
+
+const PARAGRAPH = [
+  'Please keep this statement with the rest of your records.',
+  'The balance of $4,218.75 is due at the end of the month.',
+].join('\n');
+
+let engine;
+
+beforeAll(async () => {
+  engine = await createNodeEngine();
+});
+
+function drawParagraph(page) {
+  page.drawText(PARAGRAPH, { x: 72, y: 700 });
+}
+
+async function readDrawing(draw) {
+  return recognizePage(engine, await drawPage(engine, draw));
+}
+
+function getValueBoxes(pageText, value) {
+  expect(pageText.text).toContain(value);
+  const charStart = pageText.text.indexOf(value);
+  return getSpanBoxes(pageText, { charStart, charEnd: charStart + value.length });
+}
+
+describe('reading', () => {
+  test('a blank page has no words', async () => {
+    expect(await readDrawing(() => {})).toEqual({ text: '', words: [], rotation: 0 });
+  });
+
+  test('clean print is read with high confidence from its pixels alone', async () => {
+    const page = await drawPage(engine, drawParagraph);
+    const { text, words } = await recognizePage(engine, { ...page, textLayer: [] });
+    expect(text).toBe(PARAGRAPH);
+    expect(Math.min(...words.map((word) => word.confidence))).toBeGreaterThan(0.8);
+  });
+
+  test('accents are read from the pixels', async () => {
+    const page = await drawPage(engine, (pdf) =>
+      pdf.drawText('José Muñoz Müller', { x: 72, y: 700 }),
+    );
+    expect((await recognizePage(engine, { ...page, textLayer: [] })).text).toBe(
+      'José Muñoz Müller',
+    );
+  });
+
+  test.each([90, 180, 270])('a page turned by %d degrees is read', async (rotation) => {
+    const pageText = await readDrawing((page) => {
+      drawParagraph(page);
+      page.setRotation(degrees(rotation));
+    });
+    expect(pageText).toMatchObject({ text: PARAGRAPH, rotation });
+  });
+
+  test.each([4.5, 30, 80])('a value at %d points is read once', async (size) => {
+    const { text } = await readDrawing((page) => {
+      drawParagraph(page);
+      page.drawText('412-67-3908', { x: 72, y: 400, size });
+    });
+    expect(text).toBe(`${PARAGRAPH}\n412-67-3908`);
+  });
+
+  test('isolated characters are read', async () => {
+    const { text } = await readDrawing((page) => {
+      drawParagraph(page);
+      [...'1749X'].forEach((character, index) =>
+        page.drawText(character, { x: 72 + 90 * index, y: 500 }),
+      );
+    });
+    expect(text).toContain('1\t7\t4\t9\tX');
+  });
+
+  test('comb boxes are read without their borders', async () => {
+    const { text } = await readDrawing((page) =>
+      [...'411673918'].forEach((digit, index) => {
+        const x = 72 + 15 * index;
+        page.drawRectangle({
+          x,
+          y: 494,
+          width: 15,
+          height: 20,
+          borderWidth: 0.7,
+          borderColor: grayscale(0),
+        });
+        page.drawText(digit, { x: x + 4.5, y: 500 });
+      }),
+    );
+    expect(text.replace(/\s/g, '')).toBe('411673918');
+  });
+
+  test('text under a watermark is read', async () => {
+    const { text } = await readDrawing((page) => {
+      page.drawText('COPY', { x: 80, y: 660, size: 100, color: grayscale(0.8) });
+      drawParagraph(page);
+    });
+    for (const line of PARAGRAPH.split('\n')) expect(text).toContain(line);
+  });
+});
+
+describe('boxes', () => {
+  test.each([0, 4, 20, 45, 90, 180, 270, 320])(
+    'a stamp at %d degrees is covered whole',
+    async (angle) => {
+      const drawStamp = (page) =>
+        page.drawText('Peggy Quigley 412-67-3908', { x: 300, y: 300, rotate: degrees(angle) });
+      const pageText = await readDrawing((page) => [drawParagraph(page), drawStamp(page)]);
+      const boxes = getValueBoxes(pageText, 'Peggy Quigley 412-67-3908');
+      expect(measureInkCoverage(engine, await drawPage(engine, drawStamp), boxes)).toBe(1);
+    },
+  );
+
+  test.each([0, 90, 180, 270])(
+    'part of a word is covered apart from the rest at %d degrees',
+    async (angle) => {
+      const drawPart = (text, x) => (page) => {
+        page.setRotation(degrees(angle));
+        page.drawText(text, { x, y: 600 });
+      };
+      const [drawLabel, drawValue] = [drawPart('Account:', 72), drawPart('412-67-3908', 114.8)];
+      const pageText = await readDrawing((page) => [
+        drawParagraph(page),
+        drawLabel(page),
+        drawValue(page),
+      ]);
+      const boxes = getValueBoxes(pageText, '412-67-3908');
+      expect(measureInkCoverage(engine, await drawPage(engine, drawValue), boxes)).toBe(1);
+      expect(measureInkCoverage(engine, await drawPage(engine, drawLabel), boxes)).toBeLessThan(
+        0.15,
+      );
+    },
+  );
+
+  test('the lines above and below a value stay visible', async () => {
+    const drawNeighbors = (page) =>
+      page.drawText('paying quickly by\n\nThe Bank Limited', { x: 72, y: 700 });
+    const pageText = await readDrawing((page) => {
+      drawNeighbors(page);
+      page.drawText('Peggy Quigley', { x: 72, y: 686 });
+    });
+    const boxes = getValueBoxes(pageText, 'Peggy Quigley');
+    expect(measureInkCoverage(engine, await drawPage(engine, drawNeighbors), boxes)).toBe(0);
+  });
+});
+
+describe("a PDF's text layer", () => {
+  async function readWithLayerText(visibleText, layerText) {
+    const page = await drawPage(engine, (pdf) => pdf.drawText(visibleText, { x: 72, y: 700 }));
+    const textLayer = [{ ...page.textLayer[0], text: layerText }];
+    return (await recognizePage(engine, { ...page, textLayer })).text;
+  }
+
+  test.each(['412-67-3903', '412-67-390', '4l2-67-39O8', '412-67-3908secret', '\ue001\ue002'])(
+    'the wrong text %j is ignored',
+    async (layerText) => {
+      expect(await readWithLayerText('412-67-3908', layerText)).toBe('412-67-3908');
+    },
+  );
+
+  test('it settles letters that look the same', async () => {
+    expect(await readWithLayerText('KlIq', 'KlIq')).toBe('KlIq');
+  });
+
+  test.each([0, 1])('text under a rectangle of gray level %d is not read', async (level) => {
+    const { text } = await readDrawing((page) => {
+      drawParagraph(page);
+      page.drawText('walnut ledger', { x: 72, y: 500 });
+      page.drawRectangle({ x: 70, y: 496, width: 80, height: 14, color: grayscale(level) });
+    });
+    expect(text).toBe(PARAGRAPH);
+  });
+});
+
+describe('failure', () => {
+  function createEngineWithBlankOutput(isBroken) {
+    const loadBundledModel = async (assetPath) => {
+      const session = await engine.inference.loadBundledModel(assetPath);
+      const run = async (inputs) => {
+        const outputs = await session.run(inputs);
+        if (isBroken(assetPath)) Object.values(outputs).forEach(({ data }) => data.fill(0));
+        return outputs;
+      };
+      return { ...session, run };
+    };
+    const inference = { ...engine.inference, loadBundledModel };
+    return { ...engine, recognizer: createRecognizer({ ...engine, inference }) };
+  }
+
+  test('no model loads before the first use', () => {
+    const inference = { loadBundledModel: jest.fn(), readBundledData: jest.fn() };
+    createRecognizer({ ...engine, inference });
+    expect(inference.readBundledData).not.toHaveBeenCalled();
+  });
+
+  test.each(['pyramid', 'detector', 'cropper', 'reader', 'ppocr'])(
+    'a broken %s model fails the page',
+    async (name) => {
+      const brokenEngine = createEngineWithBlankOutput((assetPath) => assetPath.includes(name));
+      const page = await drawPage(engine, drawParagraph);
+      await expect(recognizePage(brokenEngine, page)).rejects.toThrow('known-answer test');
+    },
+  );
+
+  test('a failed load is tried again', async () => {
+    let isBroken = true;
+    const flakyEngine = createEngineWithBlankOutput(() => isBroken);
+    const page = await drawPage(engine, drawParagraph);
+    await expect(recognizePage(flakyEngine, page)).rejects.toThrow();
+    isBroken = false;
+    expect((await recognizePage(flakyEngine, page)).text).toBe(PARAGRAPH);
+  });
+
+  test('an aborted signal cancels recognition', async () => {
+    const page = await drawPage(engine, drawParagraph);
+    await expect(recognizePage(engine, page, AbortSignal.abort())).rejects.toThrow(CanceledError);
+  });
+});

@@ -1,0 +1,51 @@
+import { clampValue } from '../redaction/boxGeometry';
+import type { GrayPage } from './grayPage';
+import { detectLines } from './lineDetector';
+import type { RecognitionModels } from './models';
+import { getWeightedQuantile } from './statistics';
+import { getLineCenter, hasSimilarAngle, type TextLine } from './textLine';
+import { detectAroundLines } from './windowDetector';
+
+/** A Letter page at 150 dpi. */
+const PREFERRED_PIXELS = 2_100_000;
+const MAX_PIXELS = 13_000_000;
+const MIN_SCALE = 0.5;
+const MAX_SCALE = 1.5;
+/** Cap heights, in the detector's own pixels. It is trained on 6 to 56. */
+const MIN_CAP_HEIGHT = 7.5;
+const PREFERRED_CAP_HEIGHT = 12;
+const MAX_CAP_HEIGHT = 40;
+const LARGE_TEXT_REDUCTION = 4;
+/** With more of its text too small than this, the whole page is searched at a larger scale. */
+const MAX_SMALL_TEXT_SHARE = 0.25;
+
+/**
+ * `alternatives` come from further passes over text that is very large, very small or at an angle.
+ * They may overlap what the first pass found of the same text in `lines`.
+ */
+export async function searchLines(
+  models: RecognitionModels,
+  page: GrayPage,
+): Promise<{ lines: TextLine[]; alternatives: TextLine[] }> {
+  const getScale = (pixelCount: number): number =>
+    Math.sqrt(pixelCount / (page.width * page.height));
+  let scale = clampValue(getScale(PREFERRED_PIXELS), MIN_SCALE, MAX_SCALE);
+  let lines = await detectLines(models, page, scale);
+  const getCapHeight = (line: TextLine): number => getLineCenter(line).capHeight * scale;
+
+  const smallCapHeight = getWeightedQuantile(
+    lines.map((line) => ({ value: getCapHeight(line), weight: line.length })),
+    MAX_SMALL_TEXT_SHARE,
+  );
+  if (lines.length > 0 && smallCapHeight < MIN_CAP_HEIGHT) {
+    scale = Math.min((scale * PREFERRED_CAP_HEIGHT) / smallCapHeight, getScale(MAX_PIXELS));
+    lines = await detectLines(models, page, scale);
+  }
+
+  const isHard = (line: TextLine): boolean =>
+    getCapHeight(line) < MIN_CAP_HEIGHT || !hasSimilarAngle(line, 0);
+  const windowLines = await detectAroundLines(models, page, lines.filter(isHard));
+  const coarseLines = await detectLines(models, page, scale / LARGE_TEXT_REDUCTION);
+  const largeLines = coarseLines.filter((line) => getCapHeight(line) > MAX_CAP_HEIGHT);
+  return { lines, alternatives: [...windowLines.filter(isHard), ...largeLines] };
+}

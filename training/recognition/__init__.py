@@ -1,0 +1,1 @@
+"""Trains the text line detector and the text line reader on generated images."""
