@@ -43,7 +43,7 @@ def create_specialist_recipe(domain: str) -> Recipe:
 
 
 RECIPES = {
-    "entity": Recipe("assets/models/entity.onnx", DOMAINS, 7500, 1.0, 10, 4e-3),
+    "entity": Recipe("assets/models/entity.onnx", DOMAINS, 9000, 1.0, 10, 4e-3),
     "insurance": create_specialist_recipe("insurance"),
     "veterinary": create_specialist_recipe("veterinary"),
 }

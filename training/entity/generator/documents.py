@@ -1,6 +1,7 @@
 """Compose documents from blocks: fields, grids, tables, columns and prose."""
 
 import random
+from collections.abc import Callable, Sequence
 from itertools import zip_longest
 
 from entity.generator.grammar import CASE_CONVERTERS, Grammar
@@ -85,7 +86,8 @@ class DocumentWriter:
             labels = [label for label, _ in fields]
             values = [self.write_value(template, blank_rate) for _, template in fields]
             if keeps_value_with_label:
-                rows += [[cell] for pair in zip(labels, values, strict=True) for cell in pair]
+                pairs = [list(pair) for pair in zip(labels, values, strict=True)]
+                rows += pairs if has_chance(0.5) else [[cell] for pair in pairs for cell in pair]
             else:
                 rows += [labels, values]
         return align_rows(rows)
@@ -113,20 +115,36 @@ class DocumentWriter:
     def write_heading(self) -> TaggedText:
         return self.grammar.expand_rule(self.choose_rule("heading")).change_case(self.label_case)
 
-    def write_prose(self) -> TaggedText:
-        rules = [self.choose_rule("sentence") for _ in range(random.randint(1, 4))]
+    def write_prose(self, widths: Sequence[int] = (45, 70, 90, 110, 130, 999)) -> TaggedText:
+        rules = [self.choose_rule("sentence") for _ in range(random.randint(1, 3))]
         sentences = [self.grammar.expand_template(f"{{{rule}!first}}") for rule in rules]
-        return wrap_text(join_texts(" ", sentences), random.choice([45, 70, 90, 110, 130, 999]))
+        return wrap_text(join_texts(" ", sentences), random.choice(widths))
+
+    def write_form_box(self) -> TaggedText:
+        label, template = self.choose_field()
+        return wrap_text(label, random.choice([20, 40, 70])) + "\n" + self.write_value(template, 0.3)
+
+    def write_dense_form(self) -> TaggedText:
+        """Write columns whose lines do not align, so that a value's lines are read apart."""
+        columns = []
+        for _ in range(random.randint(2, 3)):
+            parts = [self.write_form_box() for _ in range(random.randint(1, 3))]
+            if has_chance(0.3):
+                parts = [wrap_text(self.write_heading(), 16), self.write_prose([24, 36])]
+            lines = join_texts("\n", parts).split_lines()[:8]
+            columns.append(join_texts("\n", (line + "\n " * has_chance(0.35) for line in lines)))
+        return align_rows([columns])
 
     def write_document(self) -> TaggedText:
-        weights = {
-            self.write_inline_fields: 14,
-            self.write_grid: 11,
+        weights: dict[Callable[[], TaggedText], int] = {
+            self.write_inline_fields: 13,
+            self.write_grid: 9,
+            self.write_dense_form: 5,
             self.write_table: 6,
-            self.write_items: 8,
+            self.write_items: 6,
             self.write_columns: 12,
             self.write_heading: 17,
-            self.write_prose: 32,
+            self.write_prose: 42,
         }
         writers = random.choices(list(weights), list(weights.values()), k=random.randint(1, 6))
         return distort_text(join_texts("\n", (write() for write in writers)), ocr_probability=0.3)

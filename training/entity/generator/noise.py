@@ -33,9 +33,16 @@ def add_ocr_errors(text: TaggedText, error_rate: float) -> TaggedText:
     # A token has one tag, so only words with the same tag may run together.
     for space in reversed(list(re.finditer(r"(?<=\w) (?=\w)", text.text))):
         index = space.start()
-        if text.codes[index - 1] == text.codes[index + 1] and has_chance(error_rate * 2):
+        if text.codes[index - 1] == text.codes[index + 1] and has_chance(error_rate * 3):
             text = text[:index] + text[index + 1 :]
     return text
+
+
+def misspell_word(word: str) -> str:
+    index = random.randrange(1, len(word))
+    head, letter, tail = word[:index], word[index], word[index + 1 :]
+    swapped = head + tail[:1] + letter + tail[1:]
+    return random.choice([head + tail, swapped, head + letter * random.randint(2, 5) + tail])
 
 
 def distort_text(text: TaggedText, ocr_probability: float) -> TaggedText:
@@ -43,6 +50,8 @@ def distort_text(text: TaggedText, ocr_probability: float) -> TaggedText:
         text = text.change_case(str.upper)
     elif has_chance(0.06):
         text = text.change_case(str.lower)
+    if has_chance(0.08):
+        text = text.substitute("[A-Za-z]{3,}", lambda w: misspell_word(w) if has_chance(0.1) else w)
     if has_chance(ocr_probability):
         text = add_ocr_errors(text, random.choice([0.002, 0.006, 0.02]))
     return text

@@ -3,7 +3,7 @@
 import random
 import re
 from collections.abc import Callable
-from itertools import accumulate
+from itertools import accumulate, chain
 from pathlib import Path
 
 from faker.providers.address.en_US import Provider as AddressProvider
@@ -79,9 +79,18 @@ def create_name_samplers(data_directory: Path, common_words: set[str]) -> dict[s
             (16, splice_words(foreign_surname)),
             (7, sample_uniformly(word_surnames)),
         ),
+        "common_given": sample_by_weight({name: birth_counts[name] ** 0.4 for name in word_given}),
+        "common_surname": sample_by_weight({name: ranks[name] ** -0.6 for name in word_surnames}),
         "plain_given": given,
         "plain_surname": surname,
     }
+
+
+def read_example_sentences() -> list[str]:
+    """Return WordNet's usage examples that have no capital, and so no name, after their start."""
+    synsets = chain.from_iterable(map(word_lists.read_synsets, ["noun", "verb", "adj"]))
+    pattern = re.compile(r'"((?:The |He |She |They |This |We )?[a-z][a-z ,-]{15,90})"')
+    return [sentence for synset in synsets for sentence in pattern.findall(synset.gloss)]
 
 
 def create_built_ins(data_directory: Path, common_words: set[str]) -> dict[str, Sampler]:
@@ -114,6 +123,7 @@ def create_built_ins(data_directory: Path, common_words: set[str]) -> dict[str, 
         "listed_breed": sample_uniformly(list_lemmas(NATURE_CATEGORIES, BREED_PATTERN)),
         "person_noun": sample_by_frequency(list_lemmas({PERSON_CATEGORY})),
         "definition": sample_uniformly([d for d in definitions if d.islower() and len(d) < 90]),
+        "example_sentence": sample_uniformly(read_example_sentences()),
         "listed_drug": drug,
         "invented_brand": splice_words(drug),
         "listed_job": sample_uniformly([job for job in JobProvider.jobs if "," not in job]),
