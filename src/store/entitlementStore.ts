@@ -1,8 +1,8 @@
 import { createStore, type StoreApi } from 'zustand';
 import { createJSONStorage, persist } from 'zustand/middleware';
-import { BillingError, type Billing, type BillingErrorCode } from '../services/billing/billing';
-import type { Provider } from '../services/providers/provider';
+import { type Billing, BillingError, type BillingErrorCode } from '../services/billing/billing';
 import type { Fetch } from '../services/http/http';
+import type { Provider } from '../services/providers/provider';
 import { createRelayClient } from '../services/relay/relayClient';
 import { createRelayProvider } from '../services/relay/relayProvider';
 import { STORAGE_KEYS } from '../services/storage/storageKeys';

@@ -1,4 +1,4 @@
-import { downloadModel, type DownloadDependencies } from '../services/downloads/downloadModel';
+import { type DownloadDependencies, downloadModel } from '../services/downloads/downloadModel';
 import { deleteModelFiles, getModelName, getPartialName } from '../services/downloads/modelFiles';
 import { DownloadError, fetchRelease } from '../services/downloads/specialistClient';
 import type { SpecialistKind } from '../types/specialist';

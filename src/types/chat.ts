@@ -7,7 +7,6 @@ export type AskRoute = 'relay' | DirectProviderId;
 export type ChatDocument = { id: string; title: string; pages: MarkedText[] };
 
 export type ChatTurn = {
-  id: string;
   /** `null` for an answer that the user pasted. Such a turn is never sent. */
   question: MarkedText | null;
   /** As the AI wrote it, with placeholders. */

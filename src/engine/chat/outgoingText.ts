@@ -56,6 +56,20 @@ export function buildChatContext(
   };
 }
 
+/** Finds the values that the documents, the earlier questions or `question` cover. */
+export function createChatLeakFinder(
+  context: ChatContext,
+  turns: ChatTurn[],
+  question: MarkedText,
+): LeakFinder {
+  const earlierQuestions = turns.flatMap((turn) => turn.question ?? []);
+  const findQuestionValues = createLeakFinder(getCoveredValues([...earlierQuestions, question]));
+  return (markedText) => [
+    ...context.findKnownValues(markedText),
+    ...findQuestionValues(markedText),
+  ];
+}
+
 function findMentionedPlaceholders(text: string, tokenMap: TokenMap): TextSpan[] {
   const assignedPlaceholders = new Set(tokenMap.getEntries().map((entry) => entry.placeholder));
   return findPlaceholders(text).filter(({ placeholder }) => assignedPlaceholders.has(placeholder));
@@ -65,9 +79,10 @@ function excludeSpansInside<T extends TextSpan>(spans: T[], outerSpans: TextSpan
   return spans.filter((span) => !outerSpans.some((outer) => isSpanInside(span, outer)));
 }
 
-function markQuestion(context: ChatContext, draft: QuestionDraft): MarkedText {
+function markQuestion(context: ChatContext, turns: ChatTurn[], draft: QuestionDraft): MarkedText {
   const placeholders = findMentionedPlaceholders(draft.text, context.tokenMap);
-  const matches = context.findKnownValues({ text: draft.text, marks: [] });
+  const unmarked = { text: draft.text, marks: [] };
+  const matches = createChatLeakFinder(context, turns, unmarked)(unmarked);
   const knownMarks = excludeSpansInside(matches, placeholders);
   const newMarks = excludeSpansInside(draft.findings, [...knownMarks, ...placeholders]).map(
     (finding) => ({ ...finding, redacted: !context.shownValues.has(normalizeValue(finding)) }),
@@ -81,12 +96,6 @@ function markQuestion(context: ChatContext, draft: QuestionDraft): MarkedText {
   return { text: draft.text, marks };
 }
 
-/** Finds the values that are covered in the chat's questions, the one being typed included. */
-export function createQuestionValueFinder(turns: ChatTurn[], question: MarkedText): LeakFinder {
-  const earlierQuestions = turns.flatMap((turn) => turn.question ?? []);
-  return createLeakFinder(getCoveredValues([...earlierQuestions, question]));
-}
-
 export function buildOutgoing(
   context: ChatContext,
   turns: ChatTurn[],
@@ -95,11 +104,11 @@ export function buildOutgoing(
   const tokenMap = context.tokenMap.clone();
   // A placeholder that the AI made up must not come to mean a value later.
   for (const turn of turns) tokenMap.reserveLiteralPlaceholders(turn.rawAnswer);
-  const markedQuestion = markQuestion(context, draft);
-  const finders = [context.findKnownValues, createQuestionValueFinder(turns, markedQuestion)];
+  const markedQuestion = markQuestion(context, turns, draft);
+  const findLeaks = createChatLeakFinder(context, turns, markedQuestion);
 
   const protectMessage = (heading: string, { text, marks }: MarkedText): Segment[] => {
-    const leaks = finders.flatMap((findLeaks) => findLeaks({ text, marks }));
+    const leaks = findLeaks({ text, marks });
     const newMarks = excludeSpansInside(leaks, findMentionedPlaceholders(text, tokenMap));
     const segments = protectText({ text, marks: [...marks, ...newMarks] }, tokenMap);
     return [createHeadingSegment(heading), ...segments];

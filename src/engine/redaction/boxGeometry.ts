@@ -1,4 +1,6 @@
-import type { Box, Point } from '../../types/geometry';
+import type { Box, Point, Quad } from '../../types/geometry';
+
+const MIN_CORNER_AREA = 0.004;
 
 export function clampValue(value: number, minimum: number, maximum: number): number {
   'worklet';
@@ -22,4 +24,15 @@ export function getEnclosingBox(boxes: Box[]): Box {
       y: Math.max(...boxes.map((box) => box.y + box.h)),
     },
   );
+}
+
+/** Whether every corner turns clockwise, so that no two sides cross. */
+export function isConvexQuad(quad: Quad): boolean {
+  return quad.every((first, index) => {
+    const second = quad[(index + 1) % 4];
+    const third = quad[(index + 2) % 4];
+    const crossProduct =
+      (second.x - first.x) * (third.y - second.y) - (second.y - first.y) * (third.x - second.x);
+    return crossProduct > MIN_CORNER_AREA;
+  });
 }

@@ -1,7 +1,7 @@
 import type { Detection } from '../../types/detection';
 import type { AnalyzedPage } from '../../types/document';
 import type { Box, Point } from '../../types/geometry';
-import type { TextSpan, Word } from '../../types/page';
+import type { Word } from '../../types/page';
 
 /** Distances are in fractions of the page's width. */
 function findNearest<T>(
@@ -42,11 +42,4 @@ export function findTapTarget(
     findNearest(page, page.detections, (detection) => detection.boxes, point, distance) ??
     findWordAt(page, point, distance);
   return findWithin(0) ?? findWithin(maxDistance);
-}
-
-export function getEnclosingSpan(first: TextSpan, second: TextSpan): TextSpan {
-  return {
-    charStart: Math.min(first.charStart, second.charStart),
-    charEnd: Math.max(first.charEnd, second.charEnd),
-  };
 }

@@ -1,4 +1,4 @@
-import { DETECTION_TYPES, type Detection, type DetectionType } from '../../types/detection';
+import { type Detection, DETECTION_TYPES, type DetectionType } from '../../types/detection';
 import type { Page } from '../../types/document';
 import { normalizeValue } from '../detection/valueMatcher';
 import { isRegion } from '../redaction/coverage';

@@ -1,6 +1,6 @@
 import type { Detection, PrivateValue, ValueLists } from '../../types/detection';
 import type { Page } from '../../types/document';
-import { normalizeValue } from '../detection/valueMatcher';
+import { createValueMatcher, normalizeValue } from '../detection/valueMatcher';
 
 /** Returns the detections whose whole value equals one of `values`. */
 export function findListedDetections(pages: Page[], values: PrivateValue[]): Detection[] {
@@ -9,6 +9,11 @@ export function findListedDetections(pages: Page[], values: PrivateValue[]): Det
   return pages
     .flatMap((page) => page.detections)
     .filter((detection) => detection.value && normalizedValues.has(normalizeValue(detection)));
+}
+
+/** The matcher ignores values such as a single letter, which would be found everywhere. */
+export function isMatchableValue(value: string): boolean {
+  return createValueMatcher([{ type: 'other', value }]).findMatches(value).length > 0;
 }
 
 export function removeListedValue(lists: ValueLists, value: PrivateValue): ValueLists {

@@ -1,4 +1,4 @@
-import { BillingError, type Billing } from './billing';
+import { type Billing, BillingError } from './billing';
 
 /** For a build that links no billing library. */
 export const unavailableBilling: Billing = {

@@ -5,8 +5,8 @@ import {
   buildRelayUrl,
   callRelay,
   RELAY_TIMEOUT_MS,
-  RelayError,
   type RelayConnection,
+  RelayError,
 } from '../relay/relayApi';
 
 const CHUNK_TIMEOUT_MS = 60_000;

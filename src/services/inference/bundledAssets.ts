@@ -3,7 +3,6 @@ import { Inter_600SemiBold } from '@expo-google-fonts/inter/600SemiBold';
 import { JetBrainsMono_400Regular } from '@expo-google-fonts/jetbrains-mono/400Regular';
 import { Asset } from 'expo-asset';
 import type { TypefaceName } from '../../engine/export/typefaces';
-import type { InferenceRuntime } from '../../engine/runtime/inference';
 
 export const FONT_ASSETS: Record<TypefaceName, number> = {
   regular: Inter_400Regular,
@@ -15,18 +14,4 @@ export const FONT_ASSETS: Record<TypefaceName, number> = {
 export async function getAssetUri(assetModule: number): Promise<string> {
   const asset = await Asset.fromModule(assetModule).downloadAsync();
   return asset.localUri ?? asset.uri;
-}
-
-export function createAssetInference(
-  loadModelFile: InferenceRuntime['loadModelFile'],
-  readUri: (uri: string) => Promise<Uint8Array>,
-): InferenceRuntime {
-  const modelAssets = require.context('../../../assets/models', true, /\.(onnx|bin)$/);
-  const getModelUri = (assetPath: string): Promise<string> =>
-    getAssetUri(modelAssets(`./${assetPath}`));
-  return {
-    loadModelFile,
-    loadBundledModel: async (assetPath) => loadModelFile(await getModelUri(assetPath)),
-    readBundledData: async (assetPath) => readUri(await getModelUri(assetPath)),
-  };
 }

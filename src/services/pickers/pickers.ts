@@ -4,7 +4,7 @@ export interface PickedFile {
   byteCount: number;
   readBytes(): Promise<Uint8Array>;
   /** Deletes the picker's temporary copy, never the user's own file. */
-  release(): void;
+  release?(): void;
 }
 
 /** Each resolves to an empty list when the user cancels. */

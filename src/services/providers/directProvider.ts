@@ -1,14 +1,14 @@
 import type { DirectProviderId } from '../../types/chat';
 import {
+  type Fetch,
   fetchJson,
+  type JsonResponse,
   RequestError,
   runWithTimeout,
-  type Fetch,
-  type JsonResponse,
 } from '../http/http';
 import { anthropicApi } from './anthropicApi';
 import { openAiApi } from './openAiApi';
-import { AskError, type Answer, type AskErrorCode, type Provider } from './provider';
+import { type Answer, AskError, type AskErrorCode, type Provider } from './provider';
 import type { VendorApi, VendorError } from './vendorApi';
 
 // Longer than the relay's 30 s: the user pays for the answer whether or not the app waits for it.

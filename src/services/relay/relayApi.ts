@@ -1,4 +1,4 @@
-import { fetchJson, type Fetch, type JsonRequest } from '../http/http';
+import { type Fetch, fetchJson, type JsonRequest } from '../http/http';
 import type { components, paths } from './schema';
 
 export type Schemas = components['schemas'];

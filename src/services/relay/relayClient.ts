@@ -4,8 +4,8 @@ import type { SecretStore } from '../storage/stores';
 import {
   callRelay,
   RELAY_TIMEOUT_MS,
-  RelayError,
   type RelayConnection,
+  RelayError,
   type Schemas,
 } from './relayApi';
 
