@@ -1,0 +1,21 @@
+import type { ReactElement } from 'react';
+import { getText } from '../../i18n/getText';
+import { useAppStore } from '../../store/hooks';
+import { BusyOverlay } from '../overlay/BusyOverlay';
+import { Button } from '../ui/Button';
+import { ProgressBar } from '../ui/ProgressBar';
+
+export function ImportProgressOverlay(): ReactElement {
+  const progress = useAppStore('batch', (state) => state.importProgress);
+  const cancelImport = useAppStore('batch', (state) => state.cancelImport);
+  const message = progress ? getText('importing.progress', progress) : getText('common.loading');
+  return (
+    <BusyOverlay message={message}>
+      <ProgressBar
+        label={message}
+        progress={progress ? progress.doneCount / progress.totalCount : 0}
+      />
+      <Button label={getText('common.cancel')} variant="plain" onPress={cancelImport} />
+    </BusyOverlay>
+  );
+}

@@ -1,0 +1,19 @@
+const dateFormat = new Intl.DateTimeFormat(undefined, {
+  year: 'numeric',
+  month: 'short',
+  day: 'numeric',
+});
+
+export function formatDate(isoDate: string): string {
+  return dateFormat.format(new Date(isoDate));
+}
+
+export function formatByteCount(byteCount: number): string {
+  return byteCount < 1e6
+    ? `${Math.ceil(byteCount / 1e3)} KB`
+    : `${(byteCount / 1e6).toFixed(1)} MB`;
+}
+
+export function joinDetails(...details: (string | false | null | undefined)[]): string {
+  return details.filter(Boolean).join(' · ');
+}

@@ -1,0 +1,48 @@
+import { askConfirmation } from '../../components/overlay/dialogs';
+import { showToast } from '../../components/overlay/toasts';
+import { yieldToEventLoop } from '../../engine/runtime/scheduling';
+import { getText } from '../../i18n/getText';
+import type { ExportFile } from '../../services/share/sharing';
+import { selectDocuments } from '../../store/batch/batchStore';
+import { confirmOriginalAccess } from './outputFlows';
+import { type FlowContext, runWithOverlay } from './useFlow';
+
+/** Receipts are originals, so a batch's first export shows the warning. */
+async function confirmReceiptExport({ stores }: FlowContext): Promise<boolean> {
+  if (stores.batch.getState().hasConfirmedReceiptExport) return true;
+  const isConfirmed = await confirmOriginalAccess('export');
+  if (isConfirmed) stores.batch.getState().confirmReceiptExport();
+  return isConfirmed;
+}
+
+async function buildReceiptFile({ stores }: FlowContext, pageIndex: number): Promise<ExportFile> {
+  const batch = stores.batch.getState();
+  const bytes = await batch.buildPageJpeg(selectDocuments(batch)[0].pages[pageIndex].id);
+  return { stem: `receipt-${pageIndex + 1}`, extension: 'jpg', bytes };
+}
+
+export async function shareReceipt(context: FlowContext, pageIndex: number): Promise<void> {
+  if (!(await confirmReceiptExport(context))) return;
+  await context.services.sharing.shareFile(await buildReceiptFile(context, pageIndex));
+}
+
+export async function saveReceipts(context: FlowContext, pageIndexes: number[]): Promise<void> {
+  const { sharing, system } = context.services;
+  if (!(await confirmReceiptExport(context))) return;
+  if (!(await sharing.requestPhotoPermission())) {
+    const opensSettings = await askConfirmation({
+      title: getText('receipts.permissionTitle'),
+      message: getText('receipts.permissionMessage'),
+      confirmLabel: getText('common.openSettings'),
+    });
+    if (opensSettings) await system.openAppSettings();
+    return;
+  }
+  await runWithOverlay('receipts.saving', async () => {
+    for (const pageIndex of pageIndexes) {
+      await sharing.saveToPhotos(await buildReceiptFile(context, pageIndex));
+      await yieldToEventLoop();
+    }
+  });
+  showToast(getText('receipts.saved', { count: pageIndexes.length }));
+}
