@@ -1,4 +1,4 @@
-import { BillingError, type Billing, type Purchase } from '../src/services/billing/billing';
+import { type Billing, BillingError, type Purchase } from '../src/services/billing/billing';
 import type { KeyValueStorage } from '../src/services/storage/stores';
 import type { PaidPlan } from '../src/types/entitlement';
 
