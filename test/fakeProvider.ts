@@ -1,6 +1,6 @@
 import {
-  AskError,
   type Answer,
+  AskError,
   type AskErrorCode,
   type Provider,
 } from '../src/services/providers/provider';
