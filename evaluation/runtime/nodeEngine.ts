@@ -1,36 +1,19 @@
-import { createEntityModel, type EntityModel } from '../../src/engine/detection/entityModel';
-import { createTypefaceLoader, type ExportRuntime } from '../../src/engine/export/typefaces';
-import { createImporter } from '../../src/engine/import/createImporter';
-import type { Importer } from '../../src/engine/import/importer';
-import type { PdfRasterizer } from '../../src/engine/import/pdfRasterizer';
-import { createRecognizer } from '../../src/engine/recognition/createRecognizer';
-import type { Recognizer } from '../../src/engine/recognition/recognizer';
-import type { InferenceRuntime } from '../../src/engine/runtime/inference';
+import { createEngine, type Engine, type EngineRuntime } from '../../src/engine/engine';
 import { readNodeFontFile } from './nodeFonts';
 import { nodeInference } from './nodeInference';
 import { createNodePdfRasterizer } from './nodePdfRasterizer';
 import { loadNodeSkia } from './nodeSkia';
 
-export type NodeEngine = ExportRuntime & {
-  inference: InferenceRuntime;
-  pdfRasterizer: PdfRasterizer;
-  importer: Importer;
-  recognizer: Recognizer;
-  entityModel: EntityModel;
-};
+export type NodeEngine = Engine & EngineRuntime;
 
 /** The app's engine on Node's builds of Skia, ONNX Runtime and PDFium. */
 export async function createNodeEngine(): Promise<NodeEngine> {
   const skia = await loadNodeSkia();
-  const inference = nodeInference;
-  const pdfRasterizer = createNodePdfRasterizer(skia);
-  return {
+  const runtime = {
     skia,
-    inference,
-    pdfRasterizer,
-    importer: createImporter({ skia, pdfRasterizer }),
-    recognizer: createRecognizer({ skia, inference }),
-    entityModel: createEntityModel(inference),
-    loadTypeface: createTypefaceLoader(skia, readNodeFontFile),
+    inference: nodeInference,
+    pdfRasterizer: createNodePdfRasterizer(skia),
+    readFontFile: readNodeFontFile,
   };
+  return { ...runtime, ...createEngine(runtime) };
 }

@@ -1,11 +1,9 @@
-import type { FilterMode, MipmapMode, SkCanvas, SkImage } from '@shopify/react-native-skia';
+import type { SkCanvas, SkImage } from '@shopify/react-native-skia';
 import type { Size } from '../../types/geometry';
 import type { PageImage } from '../../types/page';
 import type { SkiaApi } from '../runtime/skia';
 import { decodeImage, drawImage, encodeJpeg } from './pageImage';
-
-const LINEAR_FILTER: FilterMode.Linear = 1;
-const NEAREST_MIPMAP: MipmapMode.Nearest = 1;
+import { drawResized, getImageSize, limitSize } from './resampling';
 
 export function withDecodedImage<T>(
   skia: SkiaApi,
@@ -36,13 +34,8 @@ export function renderJpeg(
 /** Encodes the pixels again, so no metadata carries over. `maxSide` bounds the longer side. */
 export function convertToJpeg(skia: SkiaApi, bytes: Uint8Array, maxSide = Infinity): Uint8Array {
   return withDecodedImage(skia, bytes, (image) => {
-    const scale = Math.min(1, maxSide / Math.max(image.width(), image.height()));
-    const width = Math.ceil(image.width() * scale);
-    const height = Math.ceil(image.height() * scale);
-    return renderJpeg(skia, { width, height }, (canvas) => {
-      canvas.scale(width / image.width(), height / image.height());
-      canvas.drawImageOptions(image, 0, 0, LINEAR_FILTER, NEAREST_MIPMAP);
-    });
+    const size = limitSize(getImageSize(image), maxSide);
+    return renderJpeg(skia, size, (canvas) => drawResized(canvas, image, size));
   });
 }
 

@@ -1,0 +1,53 @@
+"""Trains the page finder or the graphics segmenter and writes its checkpoint."""
+
+import argparse
+import random
+from collections.abc import Callable
+from functools import partial
+from pathlib import Path
+
+import cv2
+import numpy as np
+import torch
+from cv2.typing import MatLike
+from torch import Tensor
+
+from imaging.page_designs import generate_designs
+from imaging.page_finder import PageFinder
+from imaging.page_photos import generate_photo
+from recognition.optimization import train_model
+
+DEFAULT_STEP_COUNTS = {"page-finder": 6_000}
+BATCH_SIZE = 12
+
+
+def generate_batch(generate_sample: Callable[[], tuple[MatLike, MatLike]]) -> dict[str, Tensor]:
+    images, targets = zip(*(generate_sample() for _ in range(BATCH_SIZE)), strict=True)
+    return {
+        name: torch.from_numpy(np.stack(np.atleast_3d(*arrays))).permute(0, 3, 1, 2).float()
+        for name, arrays in (("image", images), ("target", targets))
+    }
+
+
+def main() -> None:
+    parser = argparse.ArgumentParser(description=__doc__)
+    parser.add_argument("model", choices=DEFAULT_STEP_COUNTS)
+    parser.add_argument("--data-directory", type=Path, required=True)
+    parser.add_argument("--checkpoint", type=Path, required=True)
+    parser.add_argument("--step-count", type=int)
+    parser.add_argument("--seed", type=int, default=1)
+    arguments = parser.parse_args()
+
+    random.seed(arguments.seed)
+    torch.manual_seed(arguments.seed)
+    torch.set_num_threads(1)
+    torch.set_flush_denormal(True)
+    cv2.setNumThreads(0)
+    model = PageFinder()
+    generate_sample = partial(generate_photo, generate_designs(arguments.data_directory))
+    step_count = arguments.step_count or DEFAULT_STEP_COUNTS[arguments.model]
+    train_model(model, partial(generate_batch, generate_sample), step_count, arguments.checkpoint)
+
+
+if __name__ == "__main__":
+    main()
