@@ -11,6 +11,8 @@ export type PdfPageEvents = {
 /** Shows the PDF page in a hidden view, and returns the function that removes the view. */
 export type PdfPageMounter = (events: PdfPageEvents) => () => void;
 
+type PdfResult<Method extends keyof PdfPageMethods> = Awaited<ReturnType<PdfPageMethods[Method]>>;
+
 type PendingCall = { resolve(result: unknown): void; reject(error: Error): void };
 
 export const RESPONSE_TIMEOUT_MS = 90_000;
@@ -42,7 +44,7 @@ export class PdfPageConnection {
   async call<Method extends keyof PdfPageMethods>(
     method: Method,
     ...parameters: Parameters<PdfPageMethods[Method]>
-  ): Promise<Awaited<ReturnType<PdfPageMethods[Method]>>> {
+  ): Promise<PdfResult<Method>> {
     if (this.closeReason) throw this.closeReason;
     const request: PdfRequest = { id: this.nextRequestId++, method, parameters };
     const timer = setTimeout(
@@ -50,7 +52,7 @@ export class PdfPageConnection {
       RESPONSE_TIMEOUT_MS,
     );
     try {
-      return await new Promise((resolve, reject) => {
+      return await new Promise<PdfResult<Method>>((resolve, reject) => {
         this.pendingCalls.set(request.id, { resolve, reject });
         this.unsentMessages.push(JSON.stringify(request));
         this.flushMessages();
