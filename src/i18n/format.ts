@@ -3,9 +3,14 @@ const dateFormat = new Intl.DateTimeFormat(undefined, {
   month: 'short',
   day: 'numeric',
 });
+const dayFormat = new Intl.DateTimeFormat(undefined, { month: 'short', day: 'numeric' });
 
 export function formatDate(isoDate: string): string {
   return dateFormat.format(new Date(isoDate));
+}
+
+export function formatDay(isoDate: string): string {
+  return dayFormat.format(new Date(isoDate));
 }
 
 export function formatByteCount(byteCount: number): string {

@@ -1,12 +1,9 @@
 import { type ReactElement, useDeferredValue, useMemo, useState } from 'react';
 import { FlatList, View } from 'react-native';
-import { REDACTION_STATES } from '../components/review/RedactionToggle';
-import { Badge } from '../components/ui/Badge';
+import { SearchHitRow } from '../components/review/SearchHitRow';
 import { Button } from '../components/ui/Button';
 import { EmptyState } from '../components/ui/EmptyState';
-import { Row } from '../components/ui/Row';
 import { Screen } from '../components/ui/Screen';
-import { Card } from '../components/ui/Section';
 import { TextField } from '../components/ui/TextField';
 import { MIN_QUERY_LENGTH, type SearchHit, searchPages } from '../engine/review/search';
 import { getText } from '../i18n/getText';
@@ -15,8 +12,6 @@ import { useAppStore } from '../store/hooks';
 import { EyeOff, Search, SearchX } from '../theme/icons';
 import { LAYOUT } from '../theme/metrics';
 import { useReviewedDocument } from './review/useReviewedDocument';
-
-const CONTEXT_LENGTH = 16;
 
 export function SearchScreen({ route, navigation }: ScreenProps<'Search'>): ReactElement {
   const { documentId } = route.params;
@@ -27,22 +22,14 @@ export function SearchScreen({ route, navigation }: ScreenProps<'Search'>): Reac
   const hits = useMemo(() => searchPages(pages, deferredQuery), [pages, deferredQuery]);
   const uncoveredHits = hits.filter((hit) => !hit.isCovered);
 
-  function renderHit({ pageIndex, span, isCovered }: SearchHit): ReactElement {
-    const { text } = pages[pageIndex].analysis.pageText;
-    const excerpt = text.slice(
-      Math.max(span.charStart - CONTEXT_LENGTH, 0),
-      span.charEnd + CONTEXT_LENGTH,
-    );
-    const state = isCovered ? 'redacted' : 'shown';
+  function renderHit(hit: SearchHit): ReactElement {
+    const { pageIndex, span } = hit;
     return (
-      <Card>
-        <Row
-          title={`…${excerpt.replace(/\s+/g, ' ')}…`}
-          hint={getText('pages.number', { number: pageIndex + 1 })}
-          trailing={<Badge {...REDACTION_STATES[state]} text={getText(`review.states.${state}`)} />}
-          onPress={() => navigation.popTo('Review', { documentId, pageIndex, selection: { span } })}
-        />
-      </Card>
+      <SearchHitRow
+        hit={hit}
+        pageText={pages[pageIndex].analysis.pageText.text}
+        onPress={() => navigation.popTo('Review', { documentId, pageIndex, selection: { span } })}
+      />
     );
   }
 

@@ -8,7 +8,7 @@ import { Label } from '../ui/Label';
 
 const INDENT = 22;
 const MAX_DEPTH = 5;
-const MIN_COLUMN_WIDTH = 120;
+const MIN_COLUMN_WIDTH = 96;
 const VARIANTS = { paragraph: 'body', heading: 'title', code: 'mono' } as const;
 
 /** Has no way to show an image or a link, so an answer can never cause a request. */

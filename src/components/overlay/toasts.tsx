@@ -14,8 +14,9 @@ type ToastAction = { label: string; onPress: () => void };
 type ToastContentProps = { message: string; action?: ToastAction };
 
 function ToastContent({ message, action }: ToastContentProps): ReactElement {
+  const { text: backgroundColor, outline: borderColor } = usePalette();
   return (
-    <View testID="toast" style={[LAYOUT.row, styles.toast, { backgroundColor: usePalette().text }]}>
+    <View testID="toast" style={[LAYOUT.row, styles.toast, { backgroundColor, borderColor }]}>
       <Label color="background" style={[LAYOUT.fill, styles.message]}>
         {message}
       </Label>
@@ -52,6 +53,6 @@ export function showToast(message: string, action?: ToastAction): void {
 }
 
 const styles = StyleSheet.create({
-  toast: { width: '92%', paddingHorizontal: 16, borderRadius: RADII.control },
+  toast: { width: '92%', paddingHorizontal: 16, borderWidth: 1, borderRadius: RADII.control },
   message: { paddingVertical: 12 },
 });

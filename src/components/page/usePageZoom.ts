@@ -6,6 +6,8 @@ import { clampValue } from '../../engine/redaction/boxGeometry';
 import type { Box, Point, Size } from '../../types/geometry';
 
 const MARGIN = 8;
+/** Lets the end of a page scroll clear of the zoom button. */
+const BOTTOM_MARGIN = 68;
 const MAX_ZOOM = 6;
 const BUTTON_ZOOM = 2.5;
 const MIN_SWIPE_DISTANCE = 60;
@@ -24,11 +26,16 @@ export type PageZoom = {
   toggleZoom(): void;
 };
 
-function clampOffset(offset: number, contentLength: number, viewportLength: number): number {
+function clampOffset(
+  offset: number,
+  contentLength: number,
+  viewportLength: number,
+  endMargin: number,
+): number {
   'worklet';
   return contentLength + 2 * MARGIN <= viewportLength
     ? (viewportLength - contentLength) / 2
-    : clampValue(offset, viewportLength - contentLength - MARGIN, MARGIN);
+    : clampValue(offset, viewportLength - contentLength - endMargin, MARGIN);
 }
 
 function clampFrame(
@@ -39,8 +46,8 @@ function clampFrame(
   'worklet';
   return {
     width,
-    left: clampOffset(left, width, viewport.width),
-    top: clampOffset(top, width * aspectRatio, viewport.height),
+    left: clampOffset(left, width, viewport.width, MARGIN),
+    top: clampOffset(top, width * aspectRatio, viewport.height, BOTTOM_MARGIN),
   };
 }
 

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { formatDate, joinDetails } from '../../i18n/format';
+import { formatDay, joinDetails } from '../../i18n/format';
 import { getText } from '../../i18n/getText';
 import type { Navigation } from '../../navigation/routes';
 import {
@@ -23,7 +23,7 @@ export function describeAllowance(entitlement: Entitlement): string {
   const resetsAt = selectResetsAt(entitlement);
   return joinDetails(
     getText('plans.questionsLeft', { count: selectQuestionsLeft(entitlement) }),
-    resetsAt && getText('plans.resets', { date: formatDate(resetsAt) }),
+    resetsAt && getText('plans.resets', { date: formatDay(resetsAt) }),
   );
 }
 

@@ -40,7 +40,7 @@ export const exporting = {
   copyOffTitle: 'Copying is off',
   copyOffMessage:
     'To copy protected text into another app, turn on “Allow copying protected text” in Settings.',
-  originalTitle: 'Nothing is covered in this',
+  originalTitle: 'This isn’t redacted',
   originalMessage: {
     open: 'The original shows every private value. Check who can see your screen.',
     export: 'It shows every private value, and whoever receives it can read them.',
