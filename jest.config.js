@@ -6,6 +6,7 @@ const untranspiledPackages = [
   '@react-navigation',
   'lucide-react-native',
   'marked',
+  'standard-navigation',
 ];
 
 module.exports = {
@@ -15,14 +16,16 @@ module.exports = {
       displayName: 'node',
       testMatch: ['<rootDir>/__tests__/**/*.test.ts'],
       testEnvironment: '<rootDir>/test/nodeEnvironment.js',
-      transform: { '\\.tsx?$': '<rootDir>/test/esbuildTransformer.js' },
+      transform: { '\\.(tsx?|esm\\.js)$': '<rootDir>/test/esbuildTransformer.js' },
+      transformIgnorePatterns: ['node_modules/(?!marked/)'],
       modulePathIgnorePatterns: ['<rootDir>/server', '<rootDir>/dist'],
     },
     {
       displayName: 'app',
       preset: 'jest-expo',
       testMatch: ['<rootDir>/__tests__/**/*.test.tsx'],
-      setupFilesAfterEnv: ['<rootDir>/test/nativeModuleMocks.tsx'],
+      setupFilesAfterEnv: ['<rootDir>/test/nativeModuleMocks.ts'],
+      transform: { '\\.mjs$': 'babel-jest' },
       transformIgnorePatterns: [`node_modules/(?!(${untranspiledPackages.join('|')})/)`],
       modulePathIgnorePatterns: ['<rootDir>/server', '<rootDir>/dist'],
     },
