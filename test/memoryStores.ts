@@ -24,9 +24,9 @@ export function createMemoryFileStore(files = new Map<string, Uint8Array>()) {
   const fileStore: FileStore = {
     readFile: async (path) => files.get(path) ?? null,
     writeFile: async (path, bytes) => void files.set(path, bytes.slice()),
-    async moveDirectory(sourcePath, destinationPath) {
-      for (const key of listDescendants(sourcePath)) {
-        files.set(destinationPath + key.slice(sourcePath.length), files.get(key)!);
+    async moveDirectory(path, parentPath) {
+      for (const key of listDescendants(path)) {
+        files.set(parentPath + key.slice(path.lastIndexOf('/')), files.get(key)!);
         files.delete(key);
       }
     },

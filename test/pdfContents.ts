@@ -12,12 +12,15 @@ export async function readPdfPages(engine: Engine, pdf: Uint8Array): Promise<Pag
   return pages;
 }
 
-/** Reads `page` without its text layer. */
-export async function recognizePixels(engine: Engine, page: PageImage): Promise<string> {
-  const image = decodeImage(engine.skia, page.bytes);
-  const { text } = await engine.recognizer.recognize(image, []);
-  image.dispose();
-  return text;
+/** Reads the pixels of `pdf`, without its text layer. */
+export async function recognizePdf(engine: Engine, pdf: Uint8Array): Promise<string> {
+  const texts: string[] = [];
+  for (const page of await readPdfPages(engine, pdf)) {
+    const image = decodeImage(engine.skia, page.bytes);
+    texts.push((await engine.recognizer.recognize(image, [])).text);
+    image.dispose();
+  }
+  return texts.join('\n');
 }
 
 /** Returns the operands of the text operators of a PDF that the app wrote. */

@@ -17,9 +17,9 @@ function failSaveStep(fileStore, failingStepIndex, isKill) {
     await writeFile(path, bytes.slice(0, bytes.length / 2));
     throw new Error('Injected failure');
   };
-  fileStore.moveDirectory = async (sourcePath, destinationPath) => {
-    if (isFailingStep(sourcePath)) throw new Error('Injected failure');
-    return moveDirectory(sourcePath, destinationPath);
+  fileStore.moveDirectory = async (path, parentPath) => {
+    if (isFailingStep(path)) throw new Error('Injected failure');
+    return moveDirectory(path, parentPath);
   };
   // A killed process runs no clean-up.
   fileStore.deletePath = isKill ? async () => {} : deletePath;

@@ -17,11 +17,14 @@ async function listDescendants(path: string): Promise<string[]> {
 export const browserFileStore: FileStore = {
   readFile: async (path) => (await get<Uint8Array>(path, database)) ?? null,
   writeFile: (path, bytes) => set(path, bytes, database),
-  async moveDirectory(sourcePath, destinationPath) {
+  async moveDirectory(sourcePath, parentPath) {
     const paths = await listDescendants(sourcePath);
     const contents = await getMany<Uint8Array>(paths, database);
     await setMany(
-      paths.map((path, index) => [path.replace(sourcePath, destinationPath), contents[index]]),
+      paths.map((path, index) => [
+        parentPath + path.slice(sourcePath.lastIndexOf('/')),
+        contents[index],
+      ]),
       database,
     );
     await delMany(paths, database);

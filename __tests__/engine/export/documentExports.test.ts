@@ -9,7 +9,7 @@ import { convertToJpeg } from '../../../src/engine/imaging/jpegRendering';
 import { protectText } from '../../../src/engine/placeholders/protectText';
 import { TokenMap } from '../../../src/engine/placeholders/tokenMap';
 import { getMarkedText } from '../../../src/engine/redaction/coverage';
-import { readPdfPages, readSearchableText, recognizePixels } from '../../../test/pdfContents';
+import { readSearchableText, recognizePdf } from '../../../test/pdfContents';
 import { createAnalyzedPage } from '../../../test/textPages';
 
 let engine;
@@ -95,8 +95,7 @@ describe('an answer PDF', () => {
 
   test('shows the restored value', async () => {
     const pdf = await exportAnswer('| Tenant | Rent |\n| - | - |\n| [NAME_1] | 900 |');
-    const [page] = await readPdfPages(engine, pdf);
-    expect(await recognizePixels(engine, page)).toContain('Odette Marchbanks');
+    expect(await recognizePdf(engine, pdf)).toContain('Odette Marchbanks');
   });
 
   test('has no text to copy', async () => {

@@ -23,10 +23,10 @@ export const deviceFileStore: FileStore = {
     file.create({ intermediates: true, overwrite: true });
     file.write(bytes);
   },
-  async moveDirectory(sourcePath, destinationPath) {
-    const destination = new Directory(getUri(destinationPath));
-    destination.parentDirectory.create({ intermediates: true, idempotent: true });
-    await new Directory(getUri(sourcePath)).move(destination);
+  async moveDirectory(path, parentPath) {
+    const parent = new Directory(getUri(parentPath));
+    parent.create({ intermediates: true, idempotent: true });
+    await new Directory(getUri(path)).move(parent);
   },
   async listDirectory(path) {
     const directory = new Directory(getUri(path));

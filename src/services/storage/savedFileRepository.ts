@@ -50,7 +50,7 @@ export class SavedFileRepository {
       await vault.writeRecord(`${directory}/protected-text`, file.sections);
       await vault.writeRecord(`${directory}/token-map`, file.tokenEntries);
       await vault.writeRecord(`${directory}/summary`, file.summary);
-      await vault.moveDirectory(directory, getSavedFileDirectory(file.summary.id));
+      await vault.moveDirectory(directory, FILES_DIRECTORY);
     } catch (error) {
       await vault.deletePath(directory);
       throw error;
@@ -78,7 +78,7 @@ export class SavedFileRepository {
   }
 
   async deleteFile(id: string): Promise<void> {
-    await this.vault.moveDirectory(getSavedFileDirectory(id), `${INCOMPLETE_DIRECTORY}/${id}`);
+    await this.vault.moveDirectory(getSavedFileDirectory(id), INCOMPLETE_DIRECTORY);
     await this.vault.deletePath(`${INCOMPLETE_DIRECTORY}/${id}`);
   }
 

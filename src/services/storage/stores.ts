@@ -18,8 +18,8 @@ export interface FileStore {
   readFile(path: string): Promise<Uint8Array | null>;
   /** Creates parent directories. It is not atomic: an interruption can leave a partial file. */
   writeFile(path: string, bytes: Uint8Array): Promise<void>;
-  /** Renames a directory atomically. `destinationPath` must not exist. */
-  moveDirectory(sourcePath: string, destinationPath: string): Promise<void>;
+  /** Moves a directory atomically into `parentPath`, which is created if needed. */
+  moveDirectory(path: string, parentPath: string): Promise<void>;
   /** Returns the names of the direct children; none when the directory does not exist. */
   listDirectory(path: string): Promise<string[]>;
   /** Deletes a file or a directory tree, if it exists. */

@@ -68,7 +68,7 @@ export function createVault({ fileStore, secretStore, crypto }: VaultDependencie
     },
     writeRecord: (path, data) =>
       writeFile(path, new TextEncoder().encode(JSON.stringify({ version: RECORD_VERSION, data }))),
-    moveDirectory: (source, destination) => fileStore.moveDirectory(source, destination),
+    moveDirectory: (path, parentPath) => fileStore.moveDirectory(path, parentPath),
     listDirectory: (path) => fileStore.listDirectory(path),
     deletePath: (path) => fileStore.deletePath(path),
   };

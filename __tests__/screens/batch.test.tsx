@@ -1,0 +1,71 @@
+import { screen, waitFor } from '@testing-library/react-native';
+import { ImportError } from '../../src/engine/import/importer';
+import { createTextFile, LETTER_FILE } from '../../test/fakeEngine';
+import {
+  importFiles,
+  openReview,
+  pressControl,
+  pressControls,
+  renderApp,
+  typeText,
+} from '../../test/renderApp';
+
+test('an unreadable file gets a message with its name and the cause', async () => {
+  await importFiles(await renderApp(), createTextFile('Empty.pdf', ''), LETTER_FILE);
+  expect(screen.getByText('Empty.pdf\nIt is empty.')).toBeOnTheScreen();
+});
+
+test('a protected PDF opens with the password exactly as typed', async () => {
+  const services = await renderApp();
+  const open = jest
+    .spyOn(services.engine.importer, 'open')
+    .mockRejectedValueOnce(new ImportError('password-required'));
+  services.pickers.pickFiles = async () => [LETTER_FILE];
+  await pressControls('Import', 'Browse files');
+
+  await typeText('Password', ' secret ');
+  await pressControl('Open');
+
+  await screen.findByLabelText('Redact all');
+  expect(open).toHaveBeenLastCalledWith(expect.anything(), ' secret ');
+});
+
+test('Undo brings a deleted document back', async () => {
+  await importFiles(await renderApp(), LETTER_FILE);
+  await pressControls('More for Letter', 'Delete');
+  expect(screen.getByText('No documents yet')).toBeOnTheScreen();
+
+  await pressControl('Undo');
+  expect(screen.getByLabelText('Letter')).toBeOnTheScreen();
+});
+
+test('a ZIP is refused while a document is not redacted', async () => {
+  const services = await renderApp();
+  await openReview(services);
+  await pressControls('Approve', 'Back');
+  await importFiles(services, createTextFile('Memo', 'Text'));
+
+  await pressControls('More', 'Export redacted');
+
+  expect(screen.getByText(/none is left out:\s+• Memo$/)).toBeOnTheScreen();
+  expect(services.sharedFiles).toEqual([]);
+});
+
+test('an original is shared only after the warning', async () => {
+  const services = await renderApp();
+  await importFiles(services, LETTER_FILE);
+  await pressControls('More', 'Export originals');
+  expect(services.sharedFiles).toEqual([]);
+
+  await pressControl('Export anyway');
+  await waitFor(() => expect(services.sharedFiles).toMatchObject([{ stem: 'original-1' }]));
+});
+
+test('Discard names an approved, unsaved document and can save it first', async () => {
+  await openReview(await renderApp());
+  await pressControls('Approve', 'Back', 'More', 'Discard');
+  expect(screen.getByText(/not in Files yet:\s+• Letter$/)).toBeOnTheScreen();
+
+  await pressControls('Save all, then discard', 'Files');
+  expect(await screen.findByLabelText('Letter')).toBeOnTheScreen();
+});
