@@ -3,7 +3,7 @@ import importSort from 'eslint-plugin-simple-import-sort';
 import globals from 'globals';
 import tseslint from 'typescript-eslint';
 
-const DEVELOPMENT_CODE = '^(\\.\\.?/)+(dev|test|evaluation|training|e2e)/';
+const DEVELOPMENT_CODE = '^(\\.\\.?/)+(benchmarks|dev|test|evaluation|training|e2e)/';
 const matchLayers = (...layers) => `^(\\.\\./)+(${layers.join('|')})/`;
 const VIEW_LAYERS = ['screens', 'components', 'navigation'];
 

@@ -1,4 +1,3 @@
-import { zipSync } from 'fflate';
 import type { AnalyzedPage, Page } from '../../types/document';
 import type { Segment } from '../../types/protectedText';
 import { convertToJpeg } from '../imaging/jpegRendering';
@@ -39,10 +38,4 @@ export function buildOriginalPdf(
     const { id, widthPoints, heightPoints } = pages[pageIndex];
     return { jpeg: convertToJpeg(skia, await readPageImage(id)), widthPoints, heightPoints };
   });
-}
-
-/** Entry names are neutral. The PDFs are stored uncompressed, since they consist of JPEGs. */
-export function buildRedactedZip(pdfs: Uint8Array[]): Uint8Array {
-  const entries = pdfs.map((pdf, index) => [`redacted-${index + 1}.pdf`, pdf]);
-  return zipSync(Object.fromEntries(entries), { level: 0 });
 }

@@ -15,6 +15,8 @@ import type { Rotation } from '../../types/geometry';
 import type { TextLayerWord } from '../../types/page';
 import { yieldToEventLoop } from '../runtime/scheduling';
 
+/** The page, its content stream and its image. */
+const OBJECTS_PER_PAGE = 3;
 const COURIER_ADVANCE = 0.6;
 /** The distance from the middle of a line down to its baseline, in em. */
 const BASELINE_OFFSET = 0.25;
@@ -84,5 +86,6 @@ export async function writePdf(
     page.drawImage(await pdf.embedJpg(jpeg), { width: widthPoints, height: heightPoints });
     if (searchableText) drawInvisibleText(page, font, searchableText);
   }
-  return pdf.save({ useObjectStreams: false });
+  // The library copies each image byte by byte, so the UI gets a turn after each page's objects.
+  return pdf.save({ useObjectStreams: false, objectsPerTick: OBJECTS_PER_PAGE });
 }

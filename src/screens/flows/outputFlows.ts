@@ -1,6 +1,6 @@
 import { askConfirmation, showMenu, showMessage } from '../../components/overlay/dialogs';
 import { showToast } from '../../components/overlay/toasts';
-import { buildRedactedZip } from '../../engine/export/documentExports';
+import { buildRedactedZip } from '../../engine/export/redactedZip';
 import { joinSections } from '../../engine/placeholders/protectText';
 import { getText } from '../../i18n/getText';
 import { Files, FileText } from '../../theme/icons';
@@ -44,7 +44,11 @@ export async function exportRedacted(context: FlowContext, documents: Document[]
   await context.services.sharing.shareFile(
     pdfs.length === 1
       ? { stem: 'redacted', extension: 'pdf', bytes: pdfs[0] }
-      : { stem: 'redacted', extension: 'zip', bytes: buildRedactedZip(pdfs) },
+      : {
+          stem: 'redacted',
+          extension: 'zip',
+          bytes: await runWithOverlay('exporting.building', () => buildRedactedZip(pdfs)),
+        },
   );
 }
 
