@@ -4,7 +4,7 @@ import torch
 from torch import Tensor, nn
 from torch.nn import functional
 
-from recognition.layers import create_convolution
+from recognition.layers import TrainableModel, create_convolution
 
 REFERENCE_CAP_HEIGHT = 14
 # In gray levels. It keeps the grain of blank paper from being amplified into strokes.
@@ -28,7 +28,7 @@ def normalize_contrast(images: Tensor) -> Tensor:
     return (blocks - means) / upsample(contrasts, 4)
 
 
-class LineDetector(nn.Module):
+class LineDetector(TrainableModel):
     def __init__(self) -> None:
         super().__init__()
         self.fine_encoder = nn.Sequential(create_convolution(16, 16), create_convolution(16, 16))

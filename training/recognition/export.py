@@ -10,26 +10,10 @@ from torch.nn import functional
 
 from recognition.alphabet import REPOSITORY_ROOT
 from recognition.detector_model import REFERENCE_CAP_HEIGHT, LineDetector
+from recognition.gray_pyramid import OPSET_VERSION, build_gray_pyramid
 from recognition.reader_model import LineReader, normalize_lines
 
-OPSET_VERSION = 17
 BAND_LOGIT_THRESHOLD = -0.2
-
-PYRAMID_GRAPH = f"""
-<ir_version: 8, opset_import: ["" : {OPSET_VERSION}]>
-pyramid (uint8[N, 4] pixels, int32[4] shape)
-    => (float[1, 1, H, W] full, float[1, 1, H2, W2] half, float[1, 1, H4, W4] quarter)
-    <uint8[1, 4] luma = {{77, 150, 29, 0}}, float scale = {{0.00390625}}> {{
-  channels = Transpose (pixels)
-  sums = MatMulInteger (luma, channels)
-  float_sums = Cast <to = 1> (sums)
-  long_shape = Cast <to = 7> (shape)
-  image = Reshape (float_sums, long_shape)
-  full = Mul (image, scale)
-  half = AveragePool <kernel_shape = [2, 2], strides = [2, 2], ceil_mode = 1> (full)
-  quarter = AveragePool <kernel_shape = [2, 2], strides = [2, 2], ceil_mode = 1> (half)
-}}
-"""
 
 
 class DetectorGraph(nn.Module):
@@ -37,28 +21,53 @@ class DetectorGraph(nn.Module):
         super().__init__()
         self.detector = detector
 
-    def forward(self, image: Tensor, size: Tensor) -> tuple[Tensor, Tensor]:
-        """Return the bands as run edges in a mask with one extra column, and the cap heights."""
-        resized = functional.interpolate(image, (size[0], size[1]), mode="bilinear")
-        bands, log_heights = self.detector(resized)
+    def forward(self, image: Tensor, region: Tensor, size: Tensor) -> tuple[Tensor, Tensor]:
+        """Detect lines in `region` (top, bottom, left, right) of `image`, resized to `size`.
+
+        Return the bands as run edges in a mask with one extra column, and the cap heights.
+        """
+        region = region.long()
+        crop = image[:, :, region[0] : region[1], region[2] : region[3]]
+        resized = functional.interpolate(crop, (size[0], size[1]), mode="bilinear")
+        bands, log_heights = self.detector(resized.float())
         mask = functional.pad(bands.flatten(0, 2), (1, 1), value=-10) > BAND_LOGIT_THRESHOLD
         edges = (mask[:, 1:] ^ mask[:, :-1]).flatten().nonzero().flatten()
         return edges.int(), log_heights.exp() * REFERENCE_CAP_HEIGHT
 
 
+def sample_bilinear(image: Tensor, x: Tensor, y: Tensor) -> Tensor:
+    """Do what grid_sample does, which takes no bytes and is three times slower in ONNX Runtime."""
+    height, width = image.shape[2:]
+    x = (x - 0.5).clamp(min=0).clamp(max=width - 1.01)
+    y = (y - 0.5).clamp(min=0).clamp(max=height - 1.01)
+    left, top = x.int(), y.int()
+    row_length = (torch.zeros(()) + width).int()
+    indexes = top * row_length + left
+    top_left, top_right, bottom_left, bottom_right = (
+        image.flatten().gather(0, indexes + offset).float()
+        for offset in (0, 1, row_length, row_length + 1)
+    )
+    upper = top_left + (top_right - top_left) * (x - left)
+    lower = bottom_left + (bottom_right - bottom_left) * (x - left)
+    return upper + (lower - upper) * (y - top)
+
+
 class CropperGraph(nn.Module):
     def forward(
-        self, image: Tensor, columns: Tensor, row_offsets: Tensor, line_numbers: Tensor
+        self, image: Tensor, segments: Tensor, segment_indexes: Tensor, row_offsets: Tensor
     ) -> tuple[Tensor, Tensor, Tensor]:
-        """Sample a strip whose columns are given as center and step, from -1 to 1 in `image`.
+        """Sample a strip of `image` in which each column belongs to one of `segments`.
 
-        Return it as it is, normalized for the reader, and as dark ink in three channels.
+        A column is a center, a step down and a line number. A segment holds its first column's
+        index, those five values at that column, and their change from one column to the next.
+        Return the strip as it is, normalized for the reader, and as dark ink for PP-OCR.
         """
-        centers, steps = columns[:, :2].flatten(), columns[:, 2:].flatten()
-        grid = (centers + steps * row_offsets[:, None]).reshape(1, -1, columns.shape[0], 2)
-        strip = functional.grid_sample(image, grid, padding_mode="border", align_corners=False)
-        normalized = normalize_lines(strip[0], line_numbers.long()[None])
-        return strip, normalized, (0.5 - 0.5 * normalized[None]).clamp(-1, 1).repeat(1, 3, 1, 1)
+        first_indexes, values, slopes = segments[segment_indexes].T.split([1, 5, 5])
+        columns = values + slopes * (torch.arange(segment_indexes.shape[0]) - first_indexes)
+        x, y = (columns[axis] + columns[axis + 2] * row_offsets[:, None] for axis in (0, 1))
+        strip = sample_bilinear(image, x.flatten(), y.flatten()).reshape(1, -1, columns.shape[1])
+        normalized = normalize_lines(strip, columns[4:].long())
+        return strip[None].byte(), normalized, (0.5 - 0.5 * normalized).clamp(-1, 1)
 
 
 class ReaderGraph(nn.Module):
@@ -101,11 +110,15 @@ def main() -> None:
     detector.load_state_dict(torch.load(arguments.detector))
     reader.load_state_dict(torch.load(arguments.reader))
 
-    image = torch.rand(1, 1, 96, 128), [2, 3]
-    onnx.save(onnx.parser.parse_model(PYRAMID_GRAPH), directory / "gray-pyramid.onnx")
+    image = torch.zeros(1, 1, 96, 128).byte(), [2, 3]
+    onnx.save(build_gray_pyramid(), directory / "gray-pyramid.onnx")
     export_graph(
         DetectorGraph(detector),
-        {"image": image, "size": (torch.tensor([64, 96]).int(), [])},
+        {
+            "image": image,
+            "region": (torch.tensor([8, 88, 8, 120]).int(), []),
+            "size": (torch.tensor([64, 96]).int(), []),
+        },
         ["runEdges", "capHeights"],
         directory / "line-detector.onnx",
     )
@@ -113,11 +126,11 @@ def main() -> None:
         CropperGraph(),
         {
             "image": image,
-            "columns": (torch.rand(40, 4), [0]),
+            "segments": (torch.zeros(3, 11), [0]),
+            "segmentIndexes": (torch.ones(40).int(), [0]),
             "rowOffsets": (torch.rand(32), [0]),
-            "lineNumbers": (torch.ones(40).int(), [0]),
         },
-        ["grayStrip", "strip", "colorStrip"],
+        ["grayStrip", "strip", "darkStrip"],
         directory / "line-cropper.onnx",
     )
     export_graph(

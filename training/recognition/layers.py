@@ -1,8 +1,15 @@
 """Building blocks of both networks."""
 
-from torch import nn
+from abc import ABC, abstractmethod
+
+from torch import Tensor, nn
 
 Pair = tuple[int, int]
+
+
+class TrainableModel(nn.Module, ABC):
+    @abstractmethod
+    def compute_loss(self, batch: dict[str, Tensor]) -> Tensor: ...
 
 
 def create_convolution(

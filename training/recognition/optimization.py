@@ -8,8 +8,7 @@ import torch
 from torch import Tensor
 from torch.optim.swa_utils import AveragedModel, get_ema_multi_avg_fn
 
-from recognition.detector_model import LineDetector
-from recognition.reader_model import LineReader
+from recognition.layers import TrainableModel
 
 PEAK_LEARNING_RATE = 0.004
 WEIGHT_DECAY = 0.05
@@ -37,7 +36,7 @@ def update_kernel(kernel: Tensor, momentum: Tensor, learning_rate: float) -> Non
 
 
 def train_model(
-    model: LineDetector | LineReader,
+    model: TrainableModel,
     generate_batch: Callable[[], dict[str, Tensor]],
     step_count: int,
     checkpoint_path: Path,

@@ -74,7 +74,12 @@ class PageLayout:
         elif filler < 0.23:
             cv2.rectangle(self.ink, (x, y - size - 1), (x + size + 2, y + 1), (255,))
         elif filler < 0.3:
-            cv2.line(self.ink, (random.choice([x, int(line.left)]), y + 1), (int(area.right), y + 1), (255,))
+            cv2.line(
+                self.ink,
+                (random.choice([x, int(line.left)]), y + 1),
+                (int(area.right), y + 1),
+                (255,),
+            )
 
     def choose_columns(self, cap_height: float) -> list[int]:
         edges = [random.randint(-20, 90)]
@@ -102,7 +107,9 @@ class PageLayout:
                 area = PlacedLine(left + padding, text_right, top + pitch / 2, cap_height)
                 align = random.choice([0, 1]) if has_borders else align
                 if is_paragraph or random.random() < 0.75:
-                    self.fill_cell(style, area, random.randint(20, 70) if is_paragraph else 1, align)
+                    self.fill_cell(
+                        style, area, random.randint(20, 70) if is_paragraph else 1, align
+                    )
                 if has_borders:
                     cv2.line(self.ink, (left, top), (left, bottom), color, thickness)
             row = self.ink[top:bottom, max(edges[0], 0) : max(edges[-1], 0)]

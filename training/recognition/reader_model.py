@@ -5,7 +5,7 @@ from torch import Tensor, nn
 from torch.nn import functional
 
 from recognition.alphabet import ACCENT_CLASS_COUNT, CHARACTER_CLASS_COUNT
-from recognition.layers import create_convolution
+from recognition.layers import TrainableModel, create_convolution
 
 CHANNEL_COUNT = 160
 # The flags of a frame: inside a word, and upside down.
@@ -36,7 +36,7 @@ def normalize_lines(strips: Tensor, line_numbers: Tensor) -> Tensor:
     return strips * (gains * is_line)[:, None] + offsets[:, None]
 
 
-class LineReader(nn.Module):
+class LineReader(TrainableModel):
     def __init__(self) -> None:
         super().__init__()
         self.strokes = nn.Sequential(

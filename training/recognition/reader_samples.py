@@ -81,7 +81,9 @@ def replace_with_graphics(line: TypesetLine) -> None:
     elif kind == 2:
         ink[:, left:right][sample_noise(ink[:, left:right], random.uniform(1.5, 4), 1000) > 0] = 255
     else:
-        ink[sample_noise(ink, random.uniform(2, 9), random.uniform(2, 9)) > random.random() * 2] = 255
+        ink[sample_noise(ink, random.uniform(2, 9), random.uniform(2, 9)) > random.random() * 2] = (
+            255
+        )
 
 
 def distort_strokes(ink: MatLike, font_kind: str) -> MatLike:

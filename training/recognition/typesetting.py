@@ -117,7 +117,9 @@ def join_lines(first: TypesetLine, second: TypesetLine) -> TypesetLine:
     scale, gap = random.uniform(0.85, 1.2), random.randint(11, 32)
     gap_start = first.characters[-1].right
     shift = gap_start + gap - second.characters[0].left * scale
-    transform = np.array([[scale, 0, shift], [0, scale, BASELINE * (1 - scale) + random.gauss(0, 2)]])
+    transform = np.array(
+        [[scale, 0, shift], [0, scale, BASELINE * (1 - scale) + random.gauss(0, 2)]]
+    )
     width = round(shift + second.characters[-1].right * scale) + MARGIN
     ink = cv2.warpAffine(second.ink, transform, (max(width, first.ink.shape[1]), LINE_HEIGHT))
     ink[:, : first.ink.shape[1]] |= first.ink

@@ -5,6 +5,8 @@ export const POINTS_PER_INCH = 72;
 /** A 12-megapixel photo fits, and so does a canvas of an iOS WebView. */
 const MAX_PAGE_PIXELS = 13_000_000;
 const MAX_PAGE_SIDE = 16_000;
+/** The models reduce a page by up to this factor. */
+const MIN_PAGE_SIDE = 16;
 const MIN_RENDERED_PIXELS = 1_500_000;
 const RENDER_DPI = 200;
 const LETTER_SQUARE_INCHES = 8.5 * 11;
@@ -18,8 +20,8 @@ function scaleSize({ width, height }: Size, preferredScale: number): Size {
     MAX_PAGE_SIDE / Math.max(width, height),
   );
   return {
-    width: Math.max(1, Math.round(width * scale)),
-    height: Math.max(1, Math.round(height * scale)),
+    width: Math.max(MIN_PAGE_SIDE, Math.round(width * scale)),
+    height: Math.max(MIN_PAGE_SIDE, Math.round(height * scale)),
   };
 }
 

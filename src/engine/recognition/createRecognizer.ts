@@ -3,7 +3,7 @@ import type { Rotation } from '../../types/geometry';
 import type { InferenceRuntime } from '../runtime/inference';
 import { CanceledError, yieldToEventLoop } from '../runtime/scheduling';
 import type { SkiaApi } from '../runtime/skia';
-import { createGrayPage, type GrayPage } from './grayPage';
+import { createGrayPageReader, type GrayPage, type GrayPageReader } from './grayPage';
 import { verifyKnownAnswer } from './knownAnswer';
 import { buildPageText } from './layout/pageText';
 import type { ReadLine } from './lineReader';
@@ -14,31 +14,40 @@ import type { Recognizer } from './recognizer';
 import { rereadDoubtfulWords } from './rereader';
 import { applyTextLayer } from './textLayer';
 
-export type RecognizerDependencies = { skia: SkiaApi; inference: InferenceRuntime };
+export type RecognizerDependencies = {
+  skia: SkiaApi;
+  inference: InferenceRuntime;
+  readGrayPage?: GrayPageReader;
+};
 
 /** A turned page is read a second time upright, where short lines have no doubtful direction. */
 async function readUprightPage(
   skia: SkiaApi,
+  readGrayPage: GrayPageReader,
   models: RecognitionModels,
   image: SkImage,
   signal?: AbortSignal,
 ): Promise<{ page: GrayPage; lines: ReadLine[]; rotation: Rotation }> {
-  const sourcePage = await createGrayPage(models, image);
+  const sourcePage = await readGrayPage(image);
   const sourceLines = await readPage(models, sourcePage, signal);
   const rotation = findPageRotation(sourceLines);
   if (rotation === 0) return { page: sourcePage, lines: sourceLines, rotation };
 
   const uprightImage = rotateImage(skia, image, toRotation(-rotation));
-  const page = await createGrayPage(models, uprightImage).finally(() => uprightImage.dispose());
+  const page = await readGrayPage(uprightImage).finally(() => uprightImage.dispose());
   return { page, lines: await readPage(models, page, signal), rotation };
 }
 
 /** The models load at first use. After a failed load, the next use tries again. */
-export function createRecognizer({ skia, inference }: RecognizerDependencies): Recognizer {
+export function createRecognizer({
+  skia,
+  inference,
+  readGrayPage = createGrayPageReader(inference),
+}: RecognizerDependencies): Recognizer {
   let loading: Promise<RecognitionModels> | undefined;
   const loadModels = (): Promise<RecognitionModels> =>
     (loading ??= loadRecognitionModels(inference, (models) =>
-      verifyKnownAnswer(skia, models),
+      verifyKnownAnswer(skia, readGrayPage, models),
     ).catch((error: unknown) => {
       loading = undefined;
       throw error;
@@ -48,7 +57,13 @@ export function createRecognizer({ skia, inference }: RecognizerDependencies): R
     async recognize(image, textLayer, signal) {
       const models = await loadModels();
       await yieldToEventLoop(signal);
-      const { page, lines, rotation } = await readUprightPage(skia, models, image, signal);
+      const { page, lines, rotation } = await readUprightPage(
+        skia,
+        readGrayPage,
+        models,
+        image,
+        signal,
+      );
       const uprightLayer = textLayer.map(({ text, box }) => ({
         text,
         box: rotateBox(box, toRotation(-rotation)),

@@ -1,7 +1,7 @@
 import { decodeImage } from '../imaging/pageImage';
 import type { SkiaApi } from '../runtime/skia';
 import { scoreText } from './ctc';
-import { createGrayPage } from './grayPage';
+import type { GrayPageReader } from './grayPage';
 import type { RecognitionModels } from './models';
 import { readPage } from './pageReader';
 import { rereadRange } from './rereader';
@@ -13,10 +13,14 @@ const KNOWN_IMAGE_BASE64 =
 const MIN_PROBABILITY = 0.3;
 
 /** Rejects unless every model works, so that a broken runtime cannot report an empty page. */
-export async function verifyKnownAnswer(skia: SkiaApi, models: RecognitionModels): Promise<void> {
+export async function verifyKnownAnswer(
+  skia: SkiaApi,
+  readGrayPage: GrayPageReader,
+  models: RecognitionModels,
+): Promise<void> {
   const bytes = Uint8Array.from(atob(KNOWN_IMAGE_BASE64), (byte) => byte.charCodeAt(0));
   const image = decodeImage(skia, bytes);
-  const page = await createGrayPage(models, image).finally(() => image.dispose());
+  const page = await readGrayPage(image).finally(() => image.dispose());
   for (const { line, frames } of await readPage(models, page)) {
     const range = { start: frames.start, end: line.length - frames.start };
     const readings = [frames, await rereadRange(models, page, line, range)];

@@ -1,4 +1,5 @@
 import { clampValue } from '../redaction/boxGeometry';
+import { yieldToEventLoop } from '../runtime/scheduling';
 import type { GrayPage } from './grayPage';
 import { detectLines } from './lineDetector';
 import type { RecognitionModels } from './models';
@@ -19,6 +20,20 @@ const LARGE_TEXT_REDUCTION = 4;
 /** With more of its text too small than this, the whole page is searched at a larger scale. */
 const MAX_SMALL_TEXT_SHARE = 0.25;
 
+async function detectInkedLines(
+  models: RecognitionModels,
+  page: GrayPage,
+  scale: number,
+  signal?: AbortSignal,
+): Promise<TextLine[]> {
+  const lines: TextLine[] = [];
+  for (const region of page.inkedRegions) {
+    await yieldToEventLoop(signal);
+    lines.push(...(await detectLines(models, page, scale, region)));
+  }
+  return lines;
+}
+
 /**
  * `alternatives` come from further passes over text that is very large, very small or at an angle.
  * They may overlap what the first pass found of the same text in `lines`.
@@ -26,11 +41,12 @@ const MAX_SMALL_TEXT_SHARE = 0.25;
 export async function searchLines(
   models: RecognitionModels,
   page: GrayPage,
+  signal?: AbortSignal,
 ): Promise<{ lines: TextLine[]; alternatives: TextLine[] }> {
   const getScale = (pixelCount: number): number =>
     Math.sqrt(pixelCount / (page.width * page.height));
   let scale = clampValue(getScale(PREFERRED_PIXELS), MIN_SCALE, MAX_SCALE);
-  let lines = await detectLines(models, page, scale);
+  let lines = await detectInkedLines(models, page, scale, signal);
   const getCapHeight = (line: TextLine): number => getLineCenter(line).capHeight * scale;
 
   const smallCapHeight = getWeightedQuantile(
@@ -39,7 +55,7 @@ export async function searchLines(
   );
   if (lines.length > 0 && smallCapHeight < MIN_CAP_HEIGHT) {
     scale = Math.min((scale * PREFERRED_CAP_HEIGHT) / smallCapHeight, getScale(MAX_PIXELS));
-    lines = await detectLines(models, page, scale);
+    lines = await detectInkedLines(models, page, scale, signal);
   }
 
   const isHard = (line: TextLine): boolean =>

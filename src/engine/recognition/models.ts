@@ -2,9 +2,8 @@ import { strFromU8 } from 'fflate';
 import type { InferenceRuntime, ModelSession } from '../runtime/inference';
 import { BLANK_CLASS, encodeText } from './alphabet';
 
-/** training/recognition/export.py defines the inputs and outputs of the first four sessions. */
+/** training/recognition/export.py defines the inputs and outputs of the first three sessions. */
 export type RecognitionModels = {
-  pyramid: ModelSession;
   detector: ModelSession;
   cropper: ModelSession;
   reader: ModelSession;
@@ -39,7 +38,6 @@ export async function loadRecognitionModels(
   try {
     const dictionary = await inference.readBundledData('vendor/ppocr-dictionary.bin');
     const models = {
-      pyramid: await loadSession('gray-pyramid.onnx'),
       detector: await loadSession('line-detector.onnx'),
       cropper: await loadSession('line-cropper.onnx'),
       reader: await loadSession('line-reader.onnx'),

@@ -77,7 +77,7 @@ export async function readPage(
   page: GrayPage,
   signal?: AbortSignal,
 ): Promise<ReadLine[]> {
-  const { lines, alternatives } = await searchLines(models, page);
+  const { lines, alternatives } = await searchLines(models, page, signal);
   const results = await readInBestDirection(models, page, [...lines, ...alternatives], signal);
   return results
     .slice(lines.length)

@@ -1,3 +1,4 @@
+import type { Tensor } from '../runtime/inference';
 import { BLANK_CLASS, CLASS_COUNT } from './alphabet';
 import { type DecodedWord, decodeWords, type Frames, scoreText } from './ctc';
 import type { GrayPage } from './grayPage';
@@ -8,12 +9,19 @@ import type { LineRange, TextLine } from './textLine';
 
 const STRIP_FORMAT: StripFormat = { height: 48, rowsPerCapHeight: 27, columnsPerCapHeight: 27 };
 const FRAME_WIDTH = 8;
+const CHANNEL_COUNT = 3;
 const MIN_TRUSTED_CONFIDENCE = 0.9;
 /** In cap heights. */
 const CROP_MARGIN = 0.1;
 const HALF_CHARACTER_WIDTH = 0.4;
 /** Keeps one model's certainty from overruling the other model altogether. */
 const PROBABILITY_FLOOR = 0.002;
+
+function repeatChannels({ data, dims: [, height, width] }: Tensor): Tensor {
+  const channels = new Float32Array(CHANNEL_COUNT * data.length);
+  for (let index = 0; index < CHANNEL_COUNT; index++) channels.set(data, index * data.length);
+  return { type: 'float32', data: channels, dims: [1, CHANNEL_COUNT, height, width] };
+}
 
 /** Runs PP-OCRv4 on `range`, and restricts its output to the line reader's classes. */
 export async function rereadRange(
@@ -26,8 +34,9 @@ export async function rereadRange(
   const step = FRAME_WIDTH / STRIP_FORMAT.columnsPerCapHeight;
   const frameCount = Math.max(2, Math.round((range.end + CROP_MARGIN - start) / step));
   const crop = { line, start, firstColumn: 0, columnCount: frameCount * FRAME_WIDTH };
-  const { colorStrip } = await cropStrip(models, page, [crop], STRIP_FORMAT);
-  const [{ data, dims }] = Object.values(await models.rereader.run({ x: colorStrip }));
+  const { darkStrip } = await cropStrip(models, page, [crop], STRIP_FORMAT);
+  const outputs = await models.rereader.run({ x: repeatChannels(darkStrip) });
+  const [{ data, dims }] = Object.values(outputs);
 
   const probabilities = new Float32Array(frameCount * CLASS_COUNT);
   const bestClasses = new Int32Array(frameCount).fill(BLANK_CLASS);

@@ -1,18 +1,62 @@
 import type { Size } from '../../types/geometry';
 import type { TextLayerWord } from '../../types/page';
 import { normalizeTypography } from './alphabet';
-import { type DecodedWord, scoreText } from './ctc';
+import { type DecodedWord, type Frames, scoreText } from './ctc';
 import type { ReadLine } from './lineReader';
-import { containsPoint, getRangeBounds } from './textLine';
+import { getRangeBounds, locateOffset, type TextLine } from './textLine';
 
-/** Above this confidence, no other spelling can reach `MIN_LIKELIHOOD_RATIO`. */
-const MAX_AMBIGUOUS_CONFIDENCE = 0.98;
-const MIN_LIKELIHOOD_RATIO = 0.02;
-const MIN_PROBABILITY = 0.005;
+/** In page pixels. */
+type LayerWord = { text: string; left: number; right: number; middle: number };
+
+const MIN_LIKELIHOOD_RATIO = 0.01;
+const MIN_PROBABILITY = 0.002;
+/** How far the middle of a word's ink can be from its line's center, in cap heights. */
+const MAX_WORD_DEPTH = 0.75;
+
+/** A sans-serif font draws a capital I like a small l, so the reader can only guess. */
+function mergeLookalikes(text: string): string {
+  return text.replaceAll('I', 'l');
+}
+
+function findAlignedWords(line: TextLine, word: DecodedWord, row: LayerWord[]): LayerWord[] {
+  const [start, end] = [locateOffset(line, word.start), locateOffset(line, word.end)];
+  const [x, y] = [(start.x + end.x) / 2, (start.y + end.y) / 2];
+  return row.filter(({ left, right, middle }) => {
+    const center = (left + right) / 2;
+    const isAligned = (center > start.x && center < end.x) || (x > left && x < right);
+    return isAligned && Math.abs(middle - y) < MAX_WORD_DEPTH * start.capHeight;
+  });
+}
+
+function joinTexts(words: { text: string }[]): string {
+  return words.map(({ text }) => text).join('');
+}
+
+function verifyWord(word: DecodedWord, frames: Frames, layerText: string): DecodedWord {
+  const text = normalizeTypography(layerText);
+  if (!/^\S+$/.test(text)) return word;
+  const minProbability = Math.max(word.confidence * MIN_LIKELIHOOD_RATIO, MIN_PROBABILITY);
+  const fitsPixels =
+    mergeLookalikes(text) === mergeLookalikes(word.text) ||
+    scoreText(frames, word.range, text) >= minProbability;
+  return fitsPixels ? { ...word, text, confidence: 1 } : word;
+}
+
+function verifyLine({ line, frames, words }: ReadLine, row: LayerWord[]): DecodedWord[] {
+  const alignedWords = words.map((word) => findAlignedWords(line, word, row));
+  return words.map((word, index) => {
+    const layerText = joinTexts(alignedWords[index]);
+    // Widely spaced letters are one word of the layer and several of the reader.
+    const parts = words.filter((_, other) => alignedWords[other][0] === alignedWords[index][0]);
+    return joinTexts(parts) === layerText
+      ? { ...word, confidence: 1 }
+      : verifyWord(word, frames, layerText);
+  });
+}
 
 /**
- * Settles ambiguous words with a PDF's own text. The layer adds no word and removes none, and its
- * spelling is taken only where the pixels fit it nearly as well as they fit the reader's.
+ * Confirms and settles words with a PDF's own text. The layer adds no word and removes none, and
+ * its spelling is taken only where the pixels fit it nearly as well as they fit the reader's.
  */
 export function applyTextLayer(
   lines: ReadLine[],
@@ -21,20 +65,16 @@ export function applyTextLayer(
 ): ReadLine[] {
   const layerWords = textLayer.map(({ text, box }) => ({
     text,
-    x: (box.x + box.w / 2) * page.width,
-    y: (box.y + box.h / 2) * page.height,
+    left: box.x * page.width,
+    right: (box.x + box.w) * page.width,
+    middle: (box.y + box.h / 2) * page.height,
   }));
-  const verifyWord = ({ line, frames }: ReadLine, word: DecodedWord): DecodedWord => {
-    if (word.confidence > MAX_AMBIGUOUS_CONFIDENCE) return word;
-    const bounds = getRangeBounds(line, word);
-    const parts = layerWords.filter((layerWord) => containsPoint(bounds, layerWord));
-    const text = normalizeTypography(parts.map((part) => part.text).join(''));
-    const minProbability = Math.max(word.confidence * MIN_LIKELIHOOD_RATIO, MIN_PROBABILITY);
-    const isVerified = /^\S+$/.test(text) && scoreText(frames, word.range, text) >= minProbability;
-    return isVerified ? { ...word, text, confidence: 1 } : word;
-  };
-  return lines.map((line) => ({
-    ...line,
-    words: line.words.map((word) => verifyWord(line, word)),
-  }));
+  return lines.map((readLine) => {
+    const { line } = readLine;
+    const { y, h } = getRangeBounds(line, { start: 0, end: line.length });
+    const row = layerWords.filter(({ middle }) => middle > y && middle < y + h);
+    if (row.length === 0) return readLine;
+    row.sort((first, second) => first.left - second.left);
+    return { ...readLine, words: verifyLine(readLine, row) };
+  });
 }

@@ -62,7 +62,8 @@ async function detectInWindow(
     const scale = capHeight / WINDOW_CAP_HEIGHT;
     return { x: x + downX * depth, y: y + downY * depth, capHeight: point.capHeight * scale };
   };
-  const lines = await detectLines(models, { width, height, levels: [grayStrip] }, 1);
+  const levels = [{ image: grayStrip, scale: 1 }];
+  const lines = await detectLines(models, { width, height, levels }, 1);
   return lines.map(({ knots }) => createTextLine(knots.map(toPagePoint)));
 }
 

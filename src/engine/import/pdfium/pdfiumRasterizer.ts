@@ -6,8 +6,8 @@ import type { PdfDocument, PdfRasterizer } from '../pdfRasterizer';
 import { allocateBytes, freeBytes, type Pdfium } from './pdfiumMemory';
 import { readTextLayer } from './pdfiumText';
 
-/** Encodes opaque RGBA `pixels` as a JPEG file. They are valid only during the call. */
-export type PixelEncoder = (pixels: Uint8Array, size: Size) => Uint8Array;
+/** Encodes opaque RGBA `pixels` as a JPEG file. They are valid only until its first `await`. */
+export type PixelEncoder = (pixels: Uint8Array, size: Size) => Promise<Uint8Array>;
 
 type DocumentContext = {
   pdfium: Pdfium;
@@ -15,6 +15,9 @@ type DocumentContext = {
   document: number;
   form: number;
 };
+
+/** From 1 to 100. */
+export const PAGE_JPEG_QUALITY = 90;
 
 const FPDF_ANNOT = 0x01;
 const FPDF_REVERSE_BYTE_ORDER = 0x10;
@@ -30,7 +33,7 @@ function drawPage(
   { pdfium, form, encodePixels }: DocumentContext,
   page: number,
   size: Size,
-): Uint8Array {
+): Promise<Uint8Array> {
   const { width, height } = size;
   const bitmap = pdfium.FPDFBitmap_Create(width, height, 0);
   if (!bitmap) throw new ImportError('size-limit');
@@ -45,7 +48,7 @@ function drawPage(
   }
 }
 
-function renderPage(context: DocumentContext, pageIndex: number): PageImage {
+function renderPage(context: DocumentContext, pageIndex: number): Promise<PageImage> {
   const { pdfium, document, form } = context;
   const page = pdfium.FPDF_LoadPage(document, pageIndex);
   if (!page) throw new ImportError('corrupt-file');
@@ -55,8 +58,9 @@ function renderPage(context: DocumentContext, pageIndex: number): PageImage {
     const widthPoints = pdfium.FPDF_GetPageWidthF(page);
     const heightPoints = pdfium.FPDF_GetPageHeightF(page);
     const size = getRenderedSize({ width: widthPoints, height: heightPoints });
-    const bytes = drawPage(context, page, size);
-    return { bytes, ...size, widthPoints, heightPoints, textLayer: readTextLayer(pdfium, page) };
+    const details = { ...size, widthPoints, heightPoints, textLayer: readTextLayer(pdfium, page) };
+    // Without an `await`, the page is closed before any other call can close its document.
+    return drawPage(context, page, size).then((bytes) => ({ bytes, ...details }));
   } finally {
     pdfium.FORM_OnBeforeClosePage(page, form);
     pdfium.FPDF_ClosePage(page);

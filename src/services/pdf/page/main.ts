@@ -4,14 +4,15 @@ import { init } from '@embedpdf/pdfium';
 import { fromByteArray, toByteArray } from 'base64-js';
 import { ImportError } from '../../../engine/import/importer';
 import { stripJpegMetadata } from '../../../engine/import/jpegSegments';
-import { createPdfiumRasterizer } from '../../../engine/import/pdfium/pdfiumRasterizer';
+import {
+  createPdfiumRasterizer,
+  PAGE_JPEG_QUALITY,
+} from '../../../engine/import/pdfium/pdfiumRasterizer';
 import type { PdfDocument, PdfRasterizer } from '../../../engine/import/pdfRasterizer';
 import type { Size } from '../../../types/geometry';
 import type { PdfPageMethods, PdfRequest, PdfResponse } from '../pdfMessages';
 
 declare const ReactNativeWebView: { postMessage(message: string): void };
-
-const JPEG_QUALITY = 0.9;
 
 const chunks: Uint8Array[] = [];
 const documents: PdfDocument[] = [];
@@ -19,12 +20,12 @@ const documents: PdfDocument[] = [];
 const canvas = document.createElement('canvas');
 let rasterizer: PdfRasterizer;
 
-function encodePixels(pixels: Uint8Array, { width, height }: Size): Uint8Array {
+async function encodePixels(pixels: Uint8Array, { width, height }: Size): Promise<Uint8Array> {
   Object.assign(canvas, { width, height });
   const context = canvas.getContext('2d', { willReadFrequently: true });
   if (!context) throw new Error(`The WebView has no 2D context for a ${width} x ${height} canvas`);
   context.putImageData(new ImageData(new Uint8ClampedArray(pixels), width, height), 0, 0);
-  const [, base64] = canvas.toDataURL('image/jpeg', JPEG_QUALITY).split(',');
+  const [, base64] = canvas.toDataURL('image/jpeg', PAGE_JPEG_QUALITY / 100).split(',');
   return stripJpegMetadata(toByteArray(base64));
 }
 

@@ -1,0 +1,37 @@
+import type { Box, Size } from '../../types/geometry';
+import { createBoxFromCorners, getEnclosingBox } from '../redaction/boxGeometry';
+import type { Tensor } from '../runtime/inference';
+
+/** In page pixels. */
+const CELL_SIDE = 16;
+const MARGIN = 32;
+
+/**
+ * Returns boxes, one below the other, around the cells that are not one flat tone. `inkedCells`
+ * has the dimensions [1, 1, row, column] and holds 1 for such a cell.
+ */
+export function findInkedRegions({ data, dims }: Tensor, page: Size): Box[] {
+  const [, , rowCount, columnCount] = dims;
+  const regions: Box[] = [];
+  for (let row = 0; row < rowCount; row++) {
+    const cells = data.subarray(row * columnCount, (row + 1) * columnCount);
+    if (!cells.includes(1)) continue;
+    const box = createBoxFromCorners(
+      {
+        x: Math.max(cells.indexOf(1) * CELL_SIDE - MARGIN, 0),
+        y: Math.max(row * CELL_SIDE - MARGIN, 0),
+      },
+      {
+        x: Math.min((cells.lastIndexOf(1) + 1) * CELL_SIDE + MARGIN, page.width),
+        y: Math.min((row + 1) * CELL_SIDE + MARGIN, page.height),
+      },
+    );
+    const previous = regions.at(-1);
+    if (previous && box.y <= previous.y + previous.h) {
+      regions[regions.length - 1] = getEnclosingBox([previous, box]);
+    } else {
+      regions.push(box);
+    }
+  }
+  return regions;
+}
