@@ -55,7 +55,7 @@ describe('a burned-in page', () => {
 describe('a redacted PDF', () => {
   test('has the protected text as its text layer', async () => {
     expect(await getSearchableText('To:{name:Ada Byron}, who\nowes {!account:7730} today')).toBe(
-      'To:[NAME_1] , who owes 7730 today',
+      'To:[NAME_1], who owes 7730 today',
     );
   });
 

@@ -78,9 +78,15 @@ export function CornerEditor({
   const positions = corners.map(({ x, y }) => ({ x: x * width, y: y * height }));
   const outline = `M${positions.map(({ x, y }) => `${x} ${y}`).join('L')}Z`;
 
-  function moveCorner(index: number, { x, y }: Point): void {
+  /** A detected corner can be outside the photo, but its handle must stay in reach. */
+  function clampPosition({ x, y }: Point): Point {
+    return { x: clampValue(x, 0, width), y: clampValue(y, 0, height) };
+  }
+
+  function moveCorner(index: number, position: Point): void {
+    const { x, y } = clampPosition(position);
     const movedCorners: Quad = [...corners];
-    movedCorners[index] = { x: clampValue(x / width, 0, 1), y: clampValue(y / height, 0, 1) };
+    movedCorners[index] = { x: x / width, y: y / height };
     if (isConvexQuad(movedCorners)) onChange(movedCorners);
   }
 
@@ -101,7 +107,7 @@ export function CornerEditor({
           <CornerHandle
             key={name}
             label={getText(`crop.corners.${name}`)}
-            position={positions[index]}
+            position={clampPosition(positions[index])}
             onMove={(position) => moveCorner(index, position)}
           />
         ))}
