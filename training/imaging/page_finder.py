@@ -4,7 +4,7 @@ import torch
 from torch import Tensor, nn
 from torch.nn import functional
 
-from recognition.layers import create_convolution
+from recognition.layers import TrainableModel, create_convolution
 
 
 def upsample_features(features: Tensor) -> Tensor:
@@ -22,7 +22,7 @@ def add_contrast_planes(image: Tensor) -> Tensor:
     return torch.cat([image * 3 - 2, differences / (differences.abs() + 0.03)], 1)
 
 
-class PageFinder(nn.Module):
+class PageFinder(TrainableModel):
     def __init__(self) -> None:
         super().__init__()
         widths = [6, 16, 24, 32, 48, 64]

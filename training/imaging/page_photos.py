@@ -76,7 +76,9 @@ def generate_desk(paper_color: MatLike) -> MatLike:
     kind = random.random()
     if kind < 0.33:
         tint = np.array([random.gauss(1, 0.012) for _ in range(3)], np.float32)
-        return generate_surface(SIZE, paper_color * tint * random.triangular(0.8, 1.06, 0.97), 0.035)
+        return generate_surface(
+            SIZE, paper_color * tint * random.triangular(0.8, 1.06, 0.97), 0.035
+        )
     if kind < 0.42:
         return tint_image(crop_photograph(SIZE, SIZE), choose_color(0.6, 0.5))
     desk = generate_surface(SIZE, choose_color())
@@ -114,7 +116,9 @@ def add_surroundings(image: MatLike, corners: MatLike, other_design: MatLike) ->
         draw_shapes(image, random.randint(1, 7), 110)
     if random.random() < 0.14:
         direction = np.array([random.gauss(0, 1), random.gauss(0, 1)], np.float32)
-        other = choose_corners(0.77) + direction / np.abs(direction).max() * random.uniform(125, 160)
+        other = choose_corners(0.77) + direction / np.abs(direction).max() * random.uniform(
+            125, 160
+        )
         image = place_page(image, other_design, other, fill_polygon(other))
     if random.random() < 0.08:
         board = (corners - center) * random.uniform(1.06, 1.3) + center + random.gauss(0, 2)

@@ -10,13 +10,15 @@ MIN_SHADOW_LEVEL = 0.3
 # An enclosed region that is this close to its surroundings counts as a crease or a dent.
 MIN_CREASE_LEVEL = 0.93
 MAX_TINT_DEVIATION = 0.14
+# This share of the paper's level becomes white, which removes the paper's grain.
+WHITE_POINT = 0.96
 
 EDGE_OFFSET_COUNT = 33
 EDGE_SEGMENT_COUNT = 12
 EDGE_SEGMENT_LENGTH = 8
 EDGE_OVERSAMPLING = 4
 
-MIN_EDGE_CONTRAST = 0.08
+MIN_EDGE_CONTRAST = 0.05
 
 
 def to_color_planes(pixels: Tensor) -> Tensor:
@@ -43,7 +45,7 @@ def fill_holes(brightness: Tensor) -> Tensor:
 
 class PaperColorGraph(nn.Module):
     def forward(self, pixels: Tensor) -> Tensor:
-        """Return, as RGBA bytes, how the page would look in the same light with nothing on it.
+        """Return, as RGBA bytes, the negative of the blank page in the same light.
 
         A shadow enters from the page's border. Text, stamps and pictures lie inside the margins.
         """
@@ -61,8 +63,8 @@ class PaperColorGraph(nn.Module):
         is_paper = ((deviation < MAX_TINT_DEVIATION) & (brightness >= level)).float()
         tint_sum = smooth_image(tint * is_paper, 7) + page_tint * 0.01
         paper = level * tint_sum / (smooth_image(is_paper, 7) + 0.01)
-        opaque_paper = torch.cat([paper, torch.ones_like(level)], 1)
-        return (opaque_paper[0].permute(1, 2, 0) * 255 + 0.5).clamp(1, 255).to(torch.uint8)
+        negative = torch.cat([1 - paper * WHITE_POINT, torch.ones_like(level)], 1)
+        return (negative[0].permute(1, 2, 0) * 255 + 0.5).clamp(0, 255).to(torch.uint8)
 
 
 class EdgeFitGraph(nn.Module):
@@ -97,20 +99,28 @@ class EdgeFitGraph(nn.Module):
         return candidates[0][scores.argmax(1)]
 
 
+def measure_differences(gray: Tensor, direction: tuple[int, int], start: int, end: int) -> Tensor:
+    """Return each block's largest difference between pixels `start` and `end` steps away."""
+    x, y = direction
+    first, second = (
+        gray[..., 3 + count * y : count * y - 4, 3 + count * x : count * x - 4]
+        for count in (start, end)
+    )
+    return functional.max_pool2d((first - second).abs(), 16)
+
+
 class SharpnessGraph(nn.Module):
     def forward(self, pixels: Tensor) -> Tensor:
         """Return, in four directions, the share of an edge's contrast within its steepest step.
 
-        A direction with no edges gives 1.
+        A blank image gives 1.
         """
         gray = (pixels[None, None, :, :, 1].float() + 16).log()
-        ratios = []
-        for axis_x, axis_y in ((1, 0), (0, 1), (1, 1), (1, -1)):
-            kernels = torch.zeros(2, 1, 7, 7)
-            for index, (before, after) in enumerate(((0, 1), (-3, 3))):
-                kernels[index, 0, 3 + before * axis_y, 3 + before * axis_x] = -1
-                kernels[index, 0, 3 + after * axis_y, 3 + after * axis_x] = 1
-            step, contrast = functional.max_pool2d(functional.conv2d(gray, kernels).abs(), 16)[0]
-            weight = (contrast - MIN_EDGE_CONTRAST).clamp(0, 0.3) ** 2
-            ratios.append(((step * weight).sum() + 0.01) / ((contrast * weight).sum() + 0.01))
-        return torch.stack(ratios)
+        directions = (1, 0), (0, 1), (1, 1), (1, -1)
+        steps = torch.cat([measure_differences(gray, direction, 0, 1) for direction in directions])
+        contrast = torch.maximum(
+            *(measure_differences(gray, axis, -3, 3) for axis in directions[:2])
+        )
+        weights = steps * (contrast - MIN_EDGE_CONTRAST).clamp(0, 0.3) ** 2
+        step_sums, contrast_sums = ((plane * weights).sum((1, 2, 3)) for plane in (steps, contrast))
+        return (step_sums + 1e-5) / (contrast_sums + 1e-5)
