@@ -10,10 +10,11 @@ import { findCandidates } from './findCandidates';
 import type { Specialist } from './specialist';
 import { analyzeTaxForm } from './taxForms/analyzeTaxForm';
 import type { FieldRegion } from './taxForms/fieldRegions';
+import { getCombLine } from './taxForms/fieldValues';
 import { FIELD_KINDS } from './taxForms/formDefinitions';
 import { mapToPage } from './taxForms/pageMapping';
 import { analyzeLayout, type PageLayout } from './text/layout';
-import { getSpanText } from './text/spans';
+import { findSpanIndex, getSpanText, overlapsAny } from './text/spans';
 import { createValueMatcher } from './valueMatcher';
 
 export type DetectionModels = { entityModel: EntityModel; specialist?: Specialist };
@@ -75,13 +76,17 @@ export async function detectPage(
   const specialistFields = (await specialist?.findFields(layout, signal)) ?? [];
   if (signal?.aborted) throw new CanceledError();
 
-  const { taxForm, regions, fieldValues } = analyzeTaxForm(layout);
-  const ranked = findCandidates(layout, { entities, specialistFields, fieldValues });
+  const { taxForm, regions, fieldValues, isPrinted } = analyzeTaxForm(layout);
+  const ranked = findCandidates(layout, { entities, specialistFields, fieldValues }).filter(
+    (candidate) => !isPrinted(candidate),
+  );
   const candidates = propagateCandidates(layout.text, resolveOverlaps(layout.text, ranked));
-  const findings = [
-    ...(hasInk ? findUnreadFields(page, layout, regions, hasInk) : []),
-    ...candidates.map((candidate) => createFinding(page, layout, candidate)),
-  ];
+  const findings = candidates.map((candidate) => createFinding(page, layout, candidate));
+  for (const line of regions.flatMap((region) => getCombLine(region) ?? [])) {
+    if (!overlapsAny(candidates, line)) continue;
+    findings[findSpanIndex(candidates, line.charStart)].boxes.push(mapToPage(page, line.box));
+  }
+  if (hasInk) findings.unshift(...findUnreadFields(page, layout, regions, hasInk));
   return {
     findings: findings.sort((first, second) => first.charStart - second.charStart),
     taxForm,

@@ -8,6 +8,7 @@ import { detectCredentials } from './rules/credential';
 import { detectDates } from './rules/date';
 import { detectEmails } from './rules/email';
 import { detectLabelledNumbers, labelNumberRuns } from './rules/labelledNumber';
+import { detectOnlineIdentifiers } from './rules/onlineIdentifier';
 import { detectPhones } from './rules/phone';
 import { detectBareSsns, detectSsns } from './rules/ssn';
 import { detectUnlabelledNumbers } from './rules/unlabelledNumber';
@@ -29,6 +30,16 @@ function applyLabel(layout: PageLayout, findLabel: LabelFinder, candidate: Candi
   return fits ? { ...kind, charStart, charEnd } : candidate;
 }
 
+/** Where a model and a rule find the same span, a specific label or shape decides its type. */
+function createLabelPreference(ruleCandidates: Candidate[]): (candidate: Candidate) => Candidate {
+  const specific = ruleCandidates.filter(({ type, subtype }) => subtype || type === 'phone');
+  const byStart = new Map(specific.map((candidate) => [candidate.charStart, candidate]));
+  return (candidate) => {
+    const ruleCandidate = byStart.get(candidate.charStart);
+    return ruleCandidate?.charEnd === candidate.charEnd ? ruleCandidate : candidate;
+  };
+}
+
 /**
  * Runs the rules and ranks their candidates with the models'. Where two overlap, the earlier one
  * decides the type.
@@ -42,6 +53,7 @@ export function findCandidates(
   const shaped = resolveOverlaps(text, [
     ...detectEmails(layout),
     ...detectCredentials(layout),
+    ...detectOnlineIdentifiers(layout),
     ...detectBankNumbers(layout),
     ...detectCards(layout),
     ...detectSsns(layout),
@@ -51,15 +63,20 @@ export function findCandidates(
   ]).map((candidate) => applyLabel(layout, findLabel, candidate));
   const runs = labelNumberRuns(layout, findNumberRuns(layout, shaped), findLabel);
 
-  const modelled = [...entities, ...specialistFields];
+  const labelled = detectLabelledNumbers(layout, runs);
+
+  const modelled = [...specialistFields, ...entities].map(
+    createLabelPreference([...shaped, ...labelled]),
+  );
   const addresses = [...detectAddresses(layout), ...modelled.filter((c) => c.type === 'address')];
   const names = modelled.filter((candidate) => candidate.type === 'name');
   return [
+    ...fieldValues.filter(({ type, subtype }) => type === 'ssn' || subtype === 'tax_id'),
     ...shaped.filter(({ type }) => type === 'ssn' || type === 'email'),
-    ...specialistFields.filter(({ type }) => type !== 'name' && type !== 'address'),
+    ...modelled.filter(({ type }) => type !== 'name' && type !== 'address'),
     ...shaped,
     ...joinCandidates(text, addresses, /^(?:[.,]{0,2} ?|,?\n)$/),
-    ...detectLabelledNumbers(layout, runs),
+    ...labelled,
     ...detectBareSsns(layout),
     ...detectUnlabelledNumbers(layout, runs),
     ...joinCandidates(text, names),

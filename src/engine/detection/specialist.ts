@@ -1,6 +1,7 @@
 import type { SpecialistKind } from '../../types/specialist';
 import type { InferenceRuntime } from '../runtime/inference';
 import type { Candidate } from './candidate';
+import { assignClaimRoles } from './labels/claimRoles';
 import { loadLexicon } from './tagger/lexicon';
 import { createTagger, type KnownAnswer } from './tagger/tagger';
 import type { PageLayout } from './text/layout';
@@ -31,6 +32,12 @@ export async function loadSpecialist(
 ): Promise<Specialist> {
   const lexicon = await loadLexicon(inference);
   const session = await inference.loadModelFile(modelUri);
-  const findFields = await createTagger(kind, session, lexicon, KNOWN_ANSWERS[kind]);
-  return { findFields, release: () => session.release() };
+  const tagFields = await createTagger(kind, session, lexicon, KNOWN_ANSWERS[kind]);
+  return {
+    async findFields(layout, signal) {
+      const fields = await tagFields(layout, signal);
+      return kind === 'insurance' ? assignClaimRoles(layout, fields) : fields;
+    },
+    release: () => session.release(),
+  };
 }

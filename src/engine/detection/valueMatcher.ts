@@ -82,8 +82,9 @@ function findExactMatch(search: Search, index: PatternIndex, first: number): Wor
   let longest: WordMatch | undefined;
   let shape = '';
   for (let last = first; last < search.words.length; last++) {
+    const checkedLength = shape.length;
     shape += search.shapes[last];
-    if (!index.mayContinue(shape)) break;
+    if (!index.mayContinue(shape, checkedLength)) break;
     for (const pattern of index.findExact(shape)) {
       const match = { first, last, pattern };
       if (longest?.last !== last && isPlausible(search, match)) longest = match;
@@ -126,8 +127,7 @@ function isNameWord(search: Search, match: WordMatch, wordIndex: number): boolea
   const followsInitial = search.words[separatorIndex - 1].key.length === 1;
   const allowed = followsInitial ? /^(?:\.? ?|')$/ : /^(?:,? |[-',])$/;
   if (!allowed.test(getSeparator(search, separatorIndex))) return false;
-  const { text } = cleanText(match.pattern.source.value);
-  return tokenizeWords(text).some(({ key }) => key === word.key);
+  return match.pattern.sourceKeys.has(word.key);
 }
 
 function findWordMatches(search: Search, index: PatternIndex): WordMatch[] {

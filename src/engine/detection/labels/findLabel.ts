@@ -12,6 +12,8 @@ import {
 export type NumberLabel = {
   /** Null for a label of something public, such as an amount or a form number. */
   kind: ValueKind | null;
+  /** A number with more consecutive digits than this is not the public thing that the label names. */
+  maxDigitCount?: number;
   /** True with a colon, "no." or "ending in", or in a cell of its own; false in running prose. */
   isExplicit: boolean;
 };
@@ -27,28 +29,35 @@ const MARKERS = createWordSet(NUMBER_MARKERS);
 const FILLERS = createWordSet(LABEL_FILLERS);
 const EXPLICIT_FILLERS = createWordSet(': # = ending ends digits four last');
 
-const KIND_BY_PHRASE = new Map(
-  [[null, PUBLIC_NUMBER_LABELS] as const, ...PRIVATE_NUMBER_LABELS].flatMap(([kind, phrases]) =>
+type Meaning = Omit<NumberLabel, 'isExplicit'>;
+
+const MEANING_BY_PHRASE = new Map<string, Meaning>(
+  [
+    ...PUBLIC_NUMBER_LABELS.map(([maxDigitCount, phrases]) => ({
+      kind: null,
+      maxDigitCount,
+      phrases,
+    })),
+    ...PRIVATE_NUMBER_LABELS.map(([kind, phrases]) => ({ kind, phrases })),
+  ].flatMap(({ phrases, ...meaning }) =>
     // Without spaces and by shape, so that "Acc0unt" and "SocialSecurity" match.
-    phrases.split(',').map((phrase) => [getShape(phrase.replace(/\W/g, '')), kind] as const),
+    phrases.split(',').map((phrase) => [getShape(phrase.replace(/\W/g, '')), meaning] as const),
   ),
 );
 
 /** Looks up the longest phrase that ends at token `last` and starts at `limit` or later. */
-function findPhraseKind(tokens: Token[], last: number, limit: number) {
-  let kind: ValueKind | null | undefined;
+function findPhraseMeaning(tokens: Token[], last: number, limit: number) {
+  let meaning: Meaning | undefined;
   let phrase = '';
   for (let index = last, count = 0; index >= limit && count < MAX_PHRASE_WORD_COUNT; index--) {
     const { key, isAlphanumeric } = tokens[index];
     if (!isAlphanumeric) continue;
     phrase = (index === last ? key.replace(/(?<=...)(?:number|no)$/, '') : key) + phrase;
     count += 1;
-    const shape = getShape(phrase);
-    if (KIND_BY_PHRASE.has(shape) && /^[a-z]|[a-z]{3}/.test(phrase)) {
-      kind = KIND_BY_PHRASE.get(shape);
-    }
+    if (/^[a-z]|[a-z]{3}/.test(phrase))
+      meaning = MEANING_BY_PHRASE.get(getShape(phrase)) ?? meaning;
   }
-  return kind;
+  return meaning;
 }
 
 /** Reads backwards from token `end`, over punctuation and filler words, down to token `start`. */
@@ -59,10 +68,10 @@ function findLabelBefore(tokens: Token[], start: number, end: number): NumberLab
   for (let index = end - 1; index >= limit; index--) {
     const { key, isAlphanumeric } = tokens[index];
     if (key === '§' || key === '¶') return { kind: null, isExplicit: true };
-    const kind = isAlphanumeric ? findPhraseKind(tokens, index, limit) : undefined;
+    const meaning = isAlphanumeric ? findPhraseMeaning(tokens, index, limit) : undefined;
     // "Tax no." and "Sales no." introduce identifiers, unlike "Tax" and "Sales".
-    if (kind === null && hasMarker && /^(?:tax|sales|pay|notice|title)$/.test(key)) break;
-    if (kind !== undefined) return { kind, isExplicit: isExplicit || MARKERS.has(key) };
+    if (meaning?.kind === null && hasMarker && /^(?:tax|sales|pay|notice|title)$/.test(key)) break;
+    if (meaning) return { ...meaning, isExplicit: isExplicit || MARKERS.has(key) };
     hasMarker ||= key === '#' || MARKERS.has(key) || key === 'ending';
     isExplicit ||= hasMarker || EXPLICIT_FILLERS.has(key);
     const isLastFour = key === '4' && tokens[index - 1]?.key === 'last';

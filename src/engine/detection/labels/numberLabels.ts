@@ -21,8 +21,7 @@ export const PRIVATE_NUMBER_LABELS: [ValueKind, string][] = [
   [{ type: 'account', subtype: 'routing' }, 'routing, aba, rtn, transit, sort code, bsb, r/t'],
   [
     { type: 'account', subtype: 'card' },
-    `card, visa, mastercard, mc, amex, american express, discover, diners, pan, cvv, cvc, cvv2,
-     security code`,
+    'card, visa, mastercard, mc, amex, american express, discover, diners, pan',
   ],
   [{ type: 'account', subtype: 'policy' }, 'policy, policies, pol, binder, certificate, cert'],
   [{ type: 'account', subtype: 'claim' }, 'claim, claims, clm, icn, dcn'],
@@ -71,7 +70,10 @@ export const PRIVATE_NUMBER_LABELS: [ValueKind, string][] = [
   [{ type: 'other', subtype: 'microchip' }, 'microchip, chip, transponder'],
   [{ type: 'other', subtype: 'rabies_tag' }, 'rabies tag'],
   [{ type: 'other', subtype: 'registration' }, 'registration, reg no, akc'],
-  [{ type: 'other', subtype: 'pin' }, 'pin, passcode, access code, verification code, gate code'],
+  [
+    { type: 'other', subtype: 'pin' },
+    'pin, cvv, cvc, cvv2, security code, passcode, access code, verification code, gate code',
+  ],
   [{ type: 'other' }, 'student, alien, uscis, sevis, dod, serial, s/n, imei, meter, tag, control'],
   [
     { type: 'phone' },
@@ -85,22 +87,32 @@ export const PRIVATE_NUMBER_LABELS: [ValueKind, string][] = [
   ],
 ];
 
-/** Phrases that introduce an amount, a quantity, a public code or a reference to a public text. */
-export const PUBLIC_NUMBER_LABELS = `
+const REFERENCE_LABELS = `
   form, forms, schedule, schedules, line, lines, box, boxes, page, pages, pp, part, step, omb,
   omb control, cat, catalog, publication, pub, sequence, rev, revision, edition, version, section,
   sections, sec, article, articles, rule, rules, regulation, regulations, reg, rul, proc, notice,
   chapter, title, paragraph, clause, exhibit, law, act, decree, directive, resolution, protocol,
-  ordinance, statute, statutes, stat, ann, usc, cfr, rcw, ors, ilcs, mcl, nrs, endorsement, iso, isbn,
-  icd, icd10, icd9, cm, cpt, hcpcs, cdt, ndc, drg, loinc, snomed, dx, diagnosis, diagnosis code,
+  ordinance, statute, statutes, stat, ann, usc, cfr, rcw, ors, ilcs, mcl, nrs, endorsement, iso`;
+
+const PUBLIC_CODE_LABELS = `
+  isbn, icd, icd10, icd9, cm, cpt, hcpcs, cdt, ndc, drg, loinc, snomed, dx, diagnosis, diagnosis code,
   procedure, procedure code, service code, revenue code, naics, naic, business code, activity code,
-  cusip, isin, sku, upc, ean, plu, item, item code, product, product code, model, barcode,
+  cusip, isin, sku, upc, ean, plu, item, item code, product, product code, model, barcode`;
+
+const QUANTITY_LABELS = `
   amount, amounts, amt, balance, total, subtotal, sum, price, cost, fee, fees, charge, charges,
   wages, salary, income, gross, net, pay, earnings, withheld, tax, taxes, premium, limit, limits,
   deductible, value, worth, revenue, sales, profit, expenses, assets, liabilities, principal,
   interest, rent, budget, proceeds, basis, ytd, usd, eur, gbp, cad, qty, quantity, shares, units,
   hours, odometer, mileage, miles, reading, usage, population, count, platelets, result, range,
   weight, dose, points`;
+
+/** Phrases that introduce a public number, with the most consecutive digits that it can have. */
+export const PUBLIC_NUMBER_LABELS: [number, string][] = [
+  [6, REFERENCE_LABELS],
+  [14, PUBLIC_CODE_LABELS],
+  [8, QUANTITY_LABELS],
+];
 
 /** Words that say that what follows is an identifier, whatever word they follow. */
 export const NUMBER_MARKERS = 'no nos num nr nbr number numbers id identifier identification ref';
@@ -109,4 +121,4 @@ export const NUMBER_MARKERS = 'no nos num nr nbr number numbers id identifier id
 export const LABEL_FILLERS = `
   s is was are were as in on at of the a an his her my your their our its me us him them reads
   recorded listed shown given under with new old current prior last four digits ending ends end
-  optional required if any known see instructions assigned issued date mm dd yy yyyy`;
+  optional required if any known see instructions assigned issued file date mm dd yy yyyy`;

@@ -1,8 +1,11 @@
 import type { Pattern } from './patterns';
 
 export type PatternIndex = {
-  /** False when no pattern starts with `shape`. It may be true for a shape that none starts with. */
-  mayContinue(shape: string): boolean;
+  /**
+   * False only when no pattern starts with `shape`. Its first `checkedLength` characters have passed
+   * this check already.
+   */
+  mayContinue(shape: string, checkedLength: number): boolean;
   findExact(shape: string): Pattern[];
   /** Finds the patterns that differ from `shape` by one added, dropped or changed character. */
   findSimilar(shape: string): Pattern[];
@@ -51,9 +54,15 @@ export function createPatternIndex(patterns: Pattern[]): PatternIndex {
     }
   }
 
-  const findExact = (shape: string) => patternsByShape.get(shape) ?? [];
+  // Hashing each prefix of a long shape would take quadratic time.
+  const lengths = new Set(patterns.map(({ shape }) => shape.length));
+  const findExact = (shape: string) =>
+    (lengths.has(shape.length) && patternsByShape.get(shape)) || [];
   return {
-    mayContinue: (shape) => prefixes.has(shape.slice(0, 2 ** Math.floor(Math.log2(shape.length)))),
+    mayContinue(shape, checkedLength) {
+      const prefixLength = 2 ** Math.floor(Math.log2(shape.length));
+      return prefixLength <= checkedLength || prefixes.has(shape.slice(0, prefixLength));
+    },
     findExact,
     findSimilar(shape) {
       if (shape.length < MIN_SIMILAR_WORD_LENGTH || shape.length > MAX_SIMILAR_LENGTH) return [];

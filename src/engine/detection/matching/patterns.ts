@@ -14,6 +14,8 @@ import {
 /** A value, or a part that identifies it alone, such as a surname. */
 export type Pattern = {
   source: PrivateValue;
+  /** The keys of all the words of `source`. */
+  sourceKeys: ReadonlySet<string>;
   /** The keys of the pattern's words, joined without separators. */
   key: string;
   /** `key` with the characters that OCR confuses spelled alike. */
@@ -30,7 +32,7 @@ const MIN_NUMBER_LENGTH = 3;
 const MIN_WORD_LENGTH = 2;
 
 function isPersonName({ type, subtype }: PrivateValue): boolean {
-  return type === 'name' && !subtype;
+  return type === 'name' && subtype !== 'organization';
 }
 
 function isDistinctiveNameWord({ key }: Token): boolean {
@@ -58,6 +60,7 @@ function getParts(source: PrivateValue, text: string, words: Token[]): Token[][]
 export function createPatterns(source: PrivateValue): Pattern[] {
   const { text } = cleanText(source.value);
   const valueWords = tokenizeWords(text);
+  const sourceKeys = new Set(valueWords.map(({ key }) => key));
   const containsAmount = findAmounts(text).length > 0;
   return [valueWords, ...getParts(source, text, valueWords)].flatMap((words) => {
     const key = words.map((word) => word.key).join('');
@@ -65,6 +68,7 @@ export function createPatterns(source: PrivateValue): Pattern[] {
     if (key.length < (isNumeric ? MIN_NUMBER_LENGTH : MIN_WORD_LENGTH)) return [];
     return {
       source,
+      sourceKeys,
       key,
       shape: words.map((word) => getShape(word.key)).join(''),
       wordCount: words.length,

@@ -28,6 +28,8 @@ const STATE_AND_ZIP = new RegExp(`\\b${STATE_CODE}[ ,\\n]{0,3}${ZIP}`, 'g');
 const CITY_WITH_COMMA = new RegExp(`(?:\\b${WORD} ){0,2}\\b${WORD},\\s?$|\\b[AFD]PO $`);
 /** These codes are also words, so they count only after a city and a comma. */
 const AMBIGUOUS_STATE = /^(?:ID|IN|OR|NO|OK|ME|AS|MD|PA|CO|CT|PR)/;
+const COORDINATES =
+  /-?\b\d\d?\.\d{4,8}(?:°? ?[NS],?|,) ?(?:-\d{2,3}\.\d{4,8}|\d{1,3}\.\d{4,8}°? ?[EW]\b)/g;
 const MAX_CITY_LENGTH = 40;
 const ADDRESS = { type: 'address' } as const;
 
@@ -44,6 +46,7 @@ export function detectAddresses({ text }: PageLayout): Candidate[] {
   return [
     ...matchCandidates(text, STREET, ADDRESS),
     ...matchCandidates(text, MAIL_BOX, ADDRESS),
+    ...matchCandidates(text, COORDINATES, ADDRESS),
     ...cityLines,
   ];
 }

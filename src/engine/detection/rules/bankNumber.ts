@@ -11,15 +11,18 @@ const VIN_LENGTH = 17;
 const MICR_ROUTING = /(?<=⑆ ?)\d{9}(?= ?⑆)/g;
 const MICR_FIELD = /(?<=[⑆⑈] {0,3})\d[\d⑉ -]{2,20}\d(?= ?⑈)/g;
 
-/** Finds IBANs and the routing and account numbers of a cheque's MICR line. */
+const ELIDED_ACCOUNT = /(?:[.•·][-.•·]{2}|…)(?<![.…]\S{3}|[.…]…)\d{4}(?![.,]?\d)/g;
+
+/** Finds IBANs, accounts such as "...4471", and the routing and account fields of a MICR line. */
 export function detectBankNumbers({ text }: PageLayout): Candidate[] {
   const ibans = matchCandidates(text, IBAN, { type: 'account' }).filter((iban) => {
     const value = getSpanText(text, iban);
     return countDigits(value) >= MIN_IBAN_DIGIT_COUNT && value.length !== VIN_LENGTH;
   });
-  if (!/[⑆⑈]/.test(text)) return ibans;
+  const accounts = [...ibans, ...matchCandidates(text, ELIDED_ACCOUNT, { type: 'account' })];
+  if (!/[⑆⑈]/.test(text)) return accounts;
   return [
-    ...ibans,
+    ...accounts,
     ...matchCandidates(text, MICR_ROUTING, { type: 'account', subtype: 'routing' }),
     ...matchCandidates(text, MICR_FIELD, { type: 'account' }),
   ];

@@ -21,7 +21,7 @@ const WRITTEN_DATE = new RegExp(
     `(?<![\\d$]|\\d[.,])(?:${DAYS}|\\b${SPELLED_DAY}(?=\\s(?:day|of)))\\.?${SPACE}(?:day\\s)?(?:of\\s)?${MONTH}` +
       `(?:\\.?,?${SPACE}${YEAR}(?!\\d)|(?!\\.? ${DAY}\\b))`,
     `${MONTH}\\.?${SPACE}${DAYS}[,.]?${SPACE}${YEAR}(?!\\d)`,
-    `\\b${MONTH}\\.?[- \\n]?(?:the )?${DAY}(?:-\\d{4})?(?![a-z])${NUMBER_END}`,
+    `\\b${MONTH}\\.?[- \\n]?(?:the )?${DAY}(?:-\\d{4}|-\\d\\d)?(?![a-z])${NUMBER_END}`,
   ].join('|'),
   'gi',
 );
@@ -39,6 +39,9 @@ const NUMERIC_DATE = new RegExp(
     ')(?![/.]?\\d|-\\d+(?![\\d/]))|(?<=/\\d{2,4}-)\\d\\d?/\\d\\d?/\\d{2,4}(?!\\d)',
   'g',
 );
+/** As in a statement's first column. Without the cell or "on", it could be a ratio. */
+const MONTH_AND_DAY =
+  /(?:0[1-9]|1[0-2])\/(?:0[1-9]|[12]\d|3[01])(?<=(?:^|[\n\t]|\s\s|\b[Oo][Nn] ).{5})(?![/.,-]?\d)/g;
 const SECTION_REFERENCE = /(?:§|\b(?:section|sec\.|rule|version|code|stat\.|ann\.)) ?$/i;
 /** "may" and "march" are verbs, as in "line 12 may be blank". */
 const VERB_WITHOUT_YEAR = /^(?:\d\d?\.?\s+(?:may|march)|(?:may|march)\s\d\d?)$|\d\s+may$/;
@@ -52,5 +55,5 @@ export function detectDates({ text }: PageLayout): Candidate[] {
   const numeric = matchCandidates(text, NUMERIC_DATE, { type: 'date' }).filter(
     (date) => !SECTION_REFERENCE.test(getTextBefore(text, date, 10)),
   );
-  return [...written, ...numeric];
+  return [...written, ...numeric, ...matchCandidates(text, MONTH_AND_DAY, { type: 'date' })];
 }

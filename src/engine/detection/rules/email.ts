@@ -1,4 +1,4 @@
-import type { Candidate } from '../candidate';
+import { type Candidate, matchCandidates } from '../candidate';
 import type { PageLayout } from '../text/layout';
 
 const MAX_LOCAL_PART_LENGTH = 64;
@@ -13,9 +13,15 @@ const DOMAIN = new RegExp(
   'u',
 );
 
+/** The domain of a large mail provider marks an address even when OCR misreads its at sign. */
+const PROVIDER_ADDRESS =
+  /\b(?!www\.)[a-z][\w.+-]{2,40} ?(?:[©®&]|[([]at?[)\]])? ?(?<![\w.] |\.)(?:gmail|yahoo|hotmail|outlook|icloud|aol)\.com\b/gi;
+
 function findLocalPartStart(text: string, atIndex: number): number {
   const limit = Math.max(0, atIndex - MAX_LOCAL_PART_LENGTH);
   let start = /\s/.test(text.charAt(atIndex - 1)) ? atIndex - 1 : atIndex;
+  // OCR splits the ring of an at sign off as a bracket.
+  if (text[start - 1] === '(') start--;
   const end = start;
   while (start > limit && LOCAL_CHARACTER.test(text[start - 1])) start--;
   while (start < end && ".'-".includes(text[start])) start++;
@@ -31,5 +37,7 @@ export function detectEmails({ text }: PageLayout): Candidate[] {
     if (charStart === atIndex) continue;
     emails.push({ type: 'email', charStart, charEnd: atIndex + 1 + domain[0].length });
   }
-  return emails;
+  return /\.com/i.test(text)
+    ? [...emails, ...matchCandidates(text, PROVIDER_ADDRESS, { type: 'email' })]
+    : emails;
 }

@@ -16,7 +16,7 @@ function fitsLabel(value: string, kind: ValueKind, isExplicit: boolean): boolean
   if (/^(?:19|20)\d\d$/.test(value)) return isExplicit && kind.type !== 'other';
   if (digitCount === 0 || (isPublicNumber(value) && !(isExplicit && digitCount >= 4))) return false;
   const isSpecific = kind.type !== 'other' || kind.subtype !== undefined;
-  return length >= (isExplicit && isSpecific ? 3 : 4);
+  return length >= ((isExplicit && isSpecific) || kind.subtype === 'pin' ? 3 : 4);
 }
 
 /** A state or an issuer's letters can stand apart from the digits: "Plate: ABC 1234". */

@@ -6,7 +6,8 @@ import { countDigits } from '../text/tokens';
 /** A digit, or a letter that OCR reads for one. */
 const DIGIT = '[\\dOoIlSBZ|]';
 const DASH = ' ?- ?\\n? {0,8}';
-const START = '(?<![\\d]-?|[A-Za-z](?=[A-Za-z]))';
+/** Not inside a number or a word, and not at an amount with cents. */
+const START = '(?<!\\d-?|[A-Za-z](?=[A-Za-z]))(?!\\d{3}\\.\\d\\d\\s)';
 const END = '(?![-.]?\\d|(?<=[A-Za-z])[A-Za-z])';
 
 const GROUPED_SSN = new RegExp(

@@ -1,5 +1,6 @@
 import type { TextSpan } from '../../../types/page';
 import type { Candidate, ValueKind } from '../candidate';
+import type { NumberLabel } from '../labels/findLabel';
 import type { PageLayout } from '../text/layout';
 import { getSpanText } from '../text/spans';
 import { countDigits } from '../text/tokens';
@@ -21,10 +22,20 @@ function hasProductCheckDigit(value: string): boolean {
   return digits.reduce((sum, digit, index) => sum + digit * (index % 2 ? 3 : 1), 0) % 10 === 0;
 }
 
+function classifyShape(value: string): ValueKind | undefined {
+  if (value.length > MAX_SHAPE_LENGTH) return undefined;
+  return KIND_BY_SHAPE.find(([shape]) => shape.test(value))?.[1];
+}
+
+function fitsPublicLabel(value: string, label: NumberLabel | undefined): boolean {
+  const maxDigitCount = label?.maxDigitCount;
+  if (!maxDigitCount || classifyShape(value)) return false;
+  return value.split(/\D+/).every((digits) => digits.length <= maxDigitCount);
+}
+
 function classifyNumber(value: string): ValueKind | undefined {
-  const shaped =
-    value.length <= MAX_SHAPE_LENGTH && KIND_BY_SHAPE.find(([shape]) => shape.test(value));
-  if (shaped) return shaped[1];
+  const shapeKind = classifyShape(value);
+  if (shapeKind) return shapeKind;
   if (isPublicNumber(value) || ROUND_NUMBER.test(value)) return undefined;
   const digitCount = countDigits(value);
   if (value.includes(' ')) {
@@ -40,12 +51,12 @@ function classifyNumber(value: string): ValueKind | undefined {
 /** Finds long numbers and codes that nothing marks as public. */
 export function detectUnlabelledNumbers({ text }: PageLayout, runs: LabelledRun[]): Candidate[] {
   const toCandidate = ({ charStart, charEnd }: TextSpan) => {
-    const kind = classifyNumber(text.slice(charStart, charEnd));
+    const kind = classifyNumber(text.slice(charStart, charEnd).replace(/(?<=\d)\n/, ' '));
     return kind && { ...kind, charStart, charEnd };
   };
   const candidates = runs.flatMap((run) => {
     // A public label vouches only for the number that follows it directly.
-    const isPublic = run.label?.kind === null;
+    const isPublic = fitsPublicLabel(getSpanText(text, run.groups[0]), run.label);
     const whole = isPublic || run.groups.length === 1 ? undefined : toCandidate(run);
     return whole ?? run.groups.slice(isPublic ? 1 : 0).flatMap((group) => toCandidate(group) ?? []);
   });

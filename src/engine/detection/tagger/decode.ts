@@ -1,8 +1,9 @@
 import type { Candidate, ValueKind } from '../candidate';
-import type { PageLayout } from '../text/layout';
-import { isCommonWord, NAME_TITLES } from '../text/nameWords';
+import { type PageLayout, startsParagraph } from '../text/layout';
+import { isCommonWord, LEGAL_FORMS, NAME_SUFFIXES, NAME_TITLES } from '../text/nameWords';
+import { findPublicTerms } from '../text/publicTerms';
 import { overlapsAny } from '../text/spans';
-import { Gap, isCapitalized, type Token } from '../text/tokens';
+import { createWordSet, Gap, hasDigit, isCapitalized, type Token } from '../text/tokens';
 
 /** A tagger's output for each token. */
 export type TokenScores = {
@@ -14,37 +15,66 @@ export type TokenScores = {
   start: Float32Array;
 };
 
+/**
+ * `minPrivacy` raises the threshold: for organizations, most of which are no party to the document,
+ * and for what a specialist finds that the entity model also looks for.
+ */
+export type Tag = ValueKind & { minPrivacy?: number };
+
 /** Set for recall: a miss costs more than a needless box. */
 const THRESHOLD = 0.12;
 /** For a value made only of common words, which propagation would repeat across the batch. */
 const COMMON_WORD_THRESHOLD = 0.4;
-/** For a capitalized word that touches a value. */
+/** For a capitalized word that touches a value, or that is part of a name elsewhere on the page. */
 const EXTENSION_THRESHOLD = 0.04;
+
+/** A full stop after another word of three or more letters ends a sentence, and so a value. */
+const ABBREVIATIONS = createWordSet(`
+  apt ave bldg blvd bros cir corp dept expy fwy hwy inc ltd mrs pkwy rte spc ste ter trl`);
 
 type Range = { first: number; last: number };
 
-function findRanges({ tokens, amounts }: PageLayout, scores: TokenScores): Range[] {
+function followsSentenceEnd(tokens: Token[], index: number): boolean {
+  if (index < 2 || tokens[index - 1].key !== '.' || !isCapitalized(tokens[index].text))
+    return false;
+  const { key } = tokens[index - 2];
+  return tokens[index].gap !== Gap.None && key.length > 2 && !ABBREVIATIONS.has(key);
+}
+
+function startsValue(layout: PageLayout, scores: TokenScores, index: number): boolean {
+  const { gap } = layout.tokens[index];
+  if (gap === Gap.Cell || startsParagraph(layout, index)) return true;
+  const changesTag = scores.tag[index] !== scores.tag[index - 1];
+  if (gap === Gap.Line)
+    return changesTag || scores.start[index] > 0.5 || scores.privacy[index] < 0.5;
+  if (followsSentenceEnd(layout.tokens, index))
+    return changesTag || scores.privacy[index - 1] < 0.9;
+  return scores.start[index] > 0.5 && scores.privacy[index - 1] > 0.5;
+}
+
+function findRanges(layout: PageLayout, scores: TokenScores): Range[] {
+  const { tokens, amounts } = layout;
+  const publicTerms = findPublicTerms(tokens);
   const ranges: Range[] = [];
   let current: Range | undefined;
   for (let index = 0; index < tokens.length; index++) {
-    const probability = scores.privacy[index];
     const token = tokens[index];
     const isPrivate =
-      probability >= EXTENSION_THRESHOLD &&
-      (probability >= THRESHOLD || !token.isAlphanumeric || isCapitalized(token.text)) &&
-      !overlapsAny(amounts, token);
-    if (!isPrivate) {
-      current = undefined;
-      continue;
-    }
-    const startsValue =
-      token.gap === Gap.Cell ||
-      (token.gap === Gap.Line && scores.tag[index] !== scores.tag[index - 1]) ||
-      (scores.start[index] > 0.5 && (token.gap === Gap.Line || scores.privacy[index - 1] > 0.5));
-    if (current && !startsValue) current.last = index;
+      scores.privacy[index] >= EXTENSION_THRESHOLD &&
+      (!token.isAlphanumeric || isCapitalized(token.text) || isConfident(tokens, scores, index)) &&
+      !overlapsAny(amounts, token) &&
+      !overlapsAny(publicTerms, token);
+    if (!isPrivate) current = undefined;
+    else if (current && !startsValue(layout, scores, index)) current.last = index;
     else ranges.push((current = { first: index, last: index }));
   }
   return ranges;
+}
+
+function isConfident(tokens: Token[], scores: TokenScores, index: number): boolean {
+  const { key } = tokens[index];
+  const isOrdinary = key.length === 1 || isCommonWord(key);
+  return scores.privacy[index] >= (isOrdinary ? COMMON_WORD_THRESHOLD : THRESHOLD);
 }
 
 function isPossessiveEnding(tokens: Token[], index: number): boolean {
@@ -68,29 +98,50 @@ function chooseTag(scores: TokenScores, { first, last }: Range): number {
   return [...votes].reduce((best, vote) => (vote[1] > best[1] ? vote : best))[0];
 }
 
-function isConfident(tokens: Token[], scores: TokenScores, { first, last }: Range): boolean {
-  if (first === last && tokens[first].key.length === 1) return false;
+/** An initial, "LLC", "III" or a short number identifies nobody by itself. */
+function isIdentifying({ key, isAlphanumeric }: Token): boolean {
+  const minLength = hasDigit(key) ? 3 : 2;
+  return (
+    isAlphanumeric && key.length >= minLength && !LEGAL_FORMS.has(key) && !NAME_SUFFIXES.has(key)
+  );
+}
+
+function isValue(tokens: Token[], scores: TokenScores, { first, last }: Range, minPrivacy: number) {
   for (let index = first; index <= last; index++) {
-    const { key, isAlphanumeric } = tokens[index];
-    const isOrdinary = !isAlphanumeric || isCommonWord(key) || /^(?:\d+|.)$/.test(key);
-    if (scores.privacy[index] >= (isOrdinary ? COMMON_WORD_THRESHOLD : THRESHOLD)) return true;
+    const isEvidence =
+      isIdentifying(tokens[index]) || (last > first && scores.privacy[index] > 0.5);
+    if (isEvidence && scores.privacy[index] >= minPrivacy && isConfident(tokens, scores, index)) {
+      return true;
+    }
   }
   return false;
 }
 
-/** Turns token scores into spans. `kinds` is indexed by tag. */
+/** Turns token scores into spans. */
 export function decodeCandidates(
   layout: PageLayout,
   scores: TokenScores,
-  kinds: ValueKind[],
+  tags: Tag[],
 ): Candidate[] {
   const { tokens } = layout;
-  return findRanges(layout, scores)
+  const proposals = findRanges(layout, scores)
     .map((range) => trimRange(tokens, scores, range))
-    .filter((range) => isConfident(tokens, scores, range))
-    .map((range) => ({
-      ...kinds[chooseTag(scores, range)],
-      charStart: tokens[range.first].charStart,
-      charEnd: tokens[range.last].charEnd,
+    .filter(({ first, last }) => first <= last)
+    .map((range) => {
+      const { minPrivacy = 0, ...kind } = tags[chooseTag(scores, range)];
+      const words = tokens.slice(range.first, range.last + 1);
+      return { kind, words, isAccepted: isValue(tokens, scores, range, minPrivacy) };
+    });
+  const nameKeys = new Set(
+    proposals
+      .filter(({ kind, isAccepted }) => isAccepted && kind.type === 'name' && !kind.subtype)
+      .flatMap(({ words }) => words.filter(isIdentifying).map(({ key }) => key)),
+  );
+  return proposals
+    .filter(({ words, isAccepted }) => isAccepted || words.some(({ key }) => nameKeys.has(key)))
+    .map(({ kind, words }) => ({
+      ...kind,
+      charStart: words[0].charStart,
+      charEnd: words[words.length - 1].charEnd,
     }));
 }

@@ -1,15 +1,15 @@
 import type { ModelSession } from '../../runtime/inference';
 import { yieldToEventLoop } from '../../runtime/scheduling';
-import type { Candidate, ValueKind } from '../candidate';
+import type { Candidate } from '../candidate';
 import { layoutPlainText } from '../plainText';
 import { analyzeLayout, type PageLayout } from '../text/layout';
 import { getSpanText } from '../text/spans';
-import { decodeCandidates, type TokenScores } from './decode';
+import { decodeCandidates, type Tag, type TokenScores } from './decode';
 import { encodeFeatures, FORM_FEATURE_COUNT, TOKEN_FEATURE_COUNT } from './features';
 import type { Lexicon } from './lexicon';
-import tags from './tags.json';
+import tagsByModel from './tags.json';
 
-export type TaggerName = keyof typeof tags;
+export type TaggerName = keyof typeof tagsByModel;
 
 export type Tagger = (layout: PageLayout, signal?: AbortSignal) => Promise<Candidate[]>;
 
@@ -58,9 +58,9 @@ export async function createTagger(
   lexicon: Lexicon,
   knownAnswer: KnownAnswer,
 ): Promise<Tagger> {
-  const kinds = Object.values(tags[name]) as ValueKind[];
+  const tags = Object.values(tagsByModel[name]) as Tag[];
   const findCandidates: Tagger = async (layout, signal) =>
-    decodeCandidates(layout, await scoreTokens(session, lexicon, layout, signal), kinds);
+    decodeCandidates(layout, await scoreTokens(session, lexicon, layout, signal), tags);
 
   try {
     const found = await findCandidates(analyzeLayout(layoutPlainText(knownAnswer.text)));

@@ -52,12 +52,17 @@ function findBoxBeside(items: FormItems, amount: FormItem): BoxDefinition | unde
 }
 
 /** Goes up line by line to the first label, known or not, of the amount's column. */
-function findBoxAbove(items: FormItems, amount: FormItem, height: number) {
+function findBoxAbove(items: FormItems, amount: FormItem, { unit }: FormDefinition) {
+  const height = unit === 'Column' ? MAX_COLUMN_HEIGHT : MAX_BOX_HEIGHT;
   const center = amount.box.x + amount.box.w / 2;
   const bottom = getMiddle(amount.box) - LINE_TOLERANCE;
   const labels = items
     .findInBand(bottom - height, bottom)
-    .filter((item) => item.role === 'label' || (item.role === 'mark' && /\d/.test(item.text)))
+    .filter(
+      (item) =>
+        item.role === 'label' || (unit === 'Box' && item.role === 'mark' && /\d/.test(item.text)),
+    )
+    .filter((item) => unit !== 'Column' || !item.field)
     .filter((item) => item.box.x < center + (item.role === 'label' ? 1 : 0));
   const columnLeft = Math.max(...labels.map(({ box }) => box.x)) - MAX_LABEL_INDENT;
   const column = labels.filter(({ box }) => box.x > columnLeft);
@@ -74,9 +79,8 @@ export function findBoxValues(items: FormItems, form: FormDefinition): TaxFormBo
     ({ role, text }) => role === 'amount' && !/^(?:(?:19|20)\d\d|\d{7,}|0\d+)$/.test(text),
   );
   const beside = amounts.map((amount) => findBoxBeside(items, amount));
-  const height = form.unit === 'Column' ? MAX_COLUMN_HEIGHT : MAX_BOX_HEIGHT;
   const hasGrid = form.unit === 'Box' || form.unit === 'Column';
-  const above = hasGrid ? amounts.map((amount) => findBoxAbove(items, amount, height)) : [];
+  const above = hasGrid ? amounts.map((amount) => findBoxAbove(items, amount, form)) : [];
   // A page is either a grid or a list. In a list, the label above belongs to the previous amount.
   const countBoxes = (boxes: (BoxDefinition | undefined)[]) => new Set(boxes.filter(Boolean)).size;
   const boxes = countBoxes(beside) >= countBoxes(above) * 0.7 ? beside : above;

@@ -9,7 +9,8 @@ export type FieldRegion = { field: FieldDefinition; label: FormItem; box: Box; i
 /** Distances in line heights. */
 const DEFAULT_HEIGHT = 4.2;
 const MARGIN = 0.3;
-const MAX_LABEL_INDENT = 2.5;
+const MAX_LABEL_INDENT = 3;
+const MAX_WORD_GAP = 0.6;
 const MAX_WRAP_GAP = 0.55;
 /** Printed text that starts this close to the field's left edge ends the field. */
 const LEFT_ZONE_WIDTH = 5;
@@ -32,15 +33,30 @@ function findLeftEdge(label: FormItem, line: FormItem[]): number {
     (item) =>
       (item.role === 'mark' || item.role === 'printed' || /'s$/i.test(item.text)) &&
       item.box.x < label.box.x &&
-      label.box.x - item.box.x - item.box.w < (item.role === 'mark' ? MAX_LABEL_INDENT : 1),
+      label.box.x - item.box.x - item.box.w <
+        (item.role === 'mark' ? MAX_LABEL_INDENT : MAX_WORD_GAP),
   );
   return (prefix ?? label).box.x - MARGIN;
 }
 
+/** Widens the label by the rest of its sentence, which OCR errors can make an item of its own. */
+function findRightEdge(label: FormItem, line: FormItem[]): number {
+  return line
+    .filter((item) => item.role === 'printed' && item.box.x > label.box.x)
+    .sort((first, second) => first.box.x - second.box.x)
+    .reduce(
+      (right, { box }) => (box.x - right < MAX_WORD_GAP ? Math.max(right, box.x + box.w) : right),
+      label.box.x + label.box.w,
+    );
+}
+
 function findRegionBox(items: FormItems, label: FormItem, field: FieldDefinition, page: Box): Box {
   const line = items.findInBand(label.box.y - MARGIN, label.box.y + label.box.h + MARGIN);
-  const labelRight = label.box.x + label.box.w;
-  const left = field.position === 'beside' ? labelRight + MARGIN : findLeftEdge(label, line);
+  const labelRight = findRightEdge(label, line);
+  const left =
+    field.position === 'beside'
+      ? labelRight + MARGIN
+      : findLeftEdge(label, line) - (field.indent ?? 0);
   const maxShare = field.width ?? (isNumberField(field) ? NUMBER_FIELD_WIDTH : TEXT_FIELD_WIDTH);
   let right = Math.min(left + maxShare * page.w, page.x + page.w);
   const stopBefore = ({ box }: FormItem) => (right = Math.min(right, box.x - MARGIN));
@@ -56,6 +72,7 @@ function findRegionBox(items: FormItems, label: FormItem, field: FieldDefinition
   const getNearEdge = (box: Box) => direction * (getMiddle(box) - getMiddle(label.box)) - box.h / 2;
   const height = field.height ?? DEFAULT_HEIGHT;
   const reach = [getMiddle(label.box), getMiddle(label.box) + direction * (height + 4)];
+  const leftZoneEnd = Math.max(left + LEFT_ZONE_WIDTH, isNumberField(field) ? labelRight : 0);
   let near = label.box.h / 2;
   let far = near + height;
   const obstacles = items
@@ -65,14 +82,13 @@ function findRegionBox(items: FormItems, label: FormItem, field: FieldDefinition
   for (const item of obstacles) {
     const { x, w, h } = item.box;
     const edge = getNearEdge(item.box);
-    if (x + w < left + MARGIN || x > Math.min(right, left + LEFT_ZONE_WIDTH) || edge > far)
-      continue;
+    if (x + w < left + MARGIN || x > Math.min(right, leftZoneEnd) || edge > far) continue;
     const wrapsLabel = direction === 1 && edge - near < MAX_WRAP_GAP && !item.field;
     if (wrapsLabel) [near, far] = [edge + h, edge + h + height];
     else far = edge;
   }
   obstacles
-    .filter(({ box }) => box.x > left + LEFT_ZONE_WIDTH)
+    .filter(({ box }) => box.x > leftZoneEnd)
     .filter(({ box }) => getNearEdge(box) + box.h / 2 > near && getNearEdge(box) + box.h / 2 < far)
     .forEach(stopBefore);
   const y = getMiddle(label.box) + (direction === 1 ? near : -far);

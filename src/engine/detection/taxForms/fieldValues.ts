@@ -1,11 +1,34 @@
+import type { Box } from '../../../types/geometry';
+import type { TextSpan } from '../../../types/page';
+import { getEnclosingBox } from '../../redaction/boxGeometry';
 import { type Candidate, joinCandidates } from '../candidate';
 import type { PageLayout } from '../text/layout';
 import { getSpanText, overlapsAny } from '../text/spans';
-import { countDigits } from '../text/tokens';
+import { countDigits, hasDigit } from '../text/tokens';
 import { type FieldRegion, isNumberField } from './fieldRegions';
 import { FIELD_KINDS } from './formDefinitions';
 
 const MIN_DIGIT_COUNT = 3;
+const WHOLE_TAX_ID = /\S{3}[- ]\S\S[- ]\d{4}|\d\d-\d{7}/;
+/** In line heights. */
+const MAX_COMB_HEIGHT = 2.6;
+
+/**
+ * Returns the line of a tax id that was read in pieces, across its whole field. OCR drops digits
+ * from comb boxes, so the words' own boxes could leave some of them visible.
+ */
+export function getCombLine({
+  field,
+  box,
+  items,
+}: FieldRegion): (TextSpan & { box: Box }) | undefined {
+  const pieces = items.filter((item) => hasDigit(item.text));
+  if ((field.kind !== 'ssn' && field.kind !== 'taxId') || pieces.length === 0) return undefined;
+  if (pieces.some((piece) => WHOLE_TAX_ID.test(piece.text))) return undefined;
+  const { y, h } = getEnclosingBox(pieces.map((piece) => piece.box));
+  const span = { charStart: pieces[0].charStart, charEnd: pieces[pieces.length - 1].charEnd };
+  return h > MAX_COMB_HEIGHT ? undefined : { ...span, box: { ...box, y, h } };
+}
 
 /** Returns whatever was read in an identity field, however little it looks like a value. */
 export function getFieldValues({ text, amounts }: PageLayout, region: FieldRegion): Candidate[] {

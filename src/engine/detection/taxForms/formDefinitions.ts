@@ -24,6 +24,8 @@ export type FieldDefinition = {
   height?: number;
   /** The largest width, as a share of the width of the page's text. */
   width?: number;
+  /** How far the label stands from the field's left edge, in line heights. */
+  indent?: number;
   /** The first line is a name, and the rest is an address. */
   hasAddress?: boolean;
 };

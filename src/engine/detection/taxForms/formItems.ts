@@ -2,11 +2,10 @@ import type { Box } from '../../../types/geometry';
 import type { TextSpan } from '../../../types/page';
 import { getEnclosingBox } from '../../redaction/boxGeometry';
 import type { Cell, PageLayout } from '../text/layout';
-import { isCommonWord } from '../text/nameWords';
-import { findSpanIndex } from '../text/spans';
-import { createWordSet } from '../text/tokens';
+import { findSpanIndex, getTextAfter } from '../text/spans';
 import type { BoxDefinition, FieldDefinition } from './formDefinitions';
 import type { PhraseSearch } from './phraseSearch';
+import { isPrintedText } from './printedText';
 import { isLabelPosition } from './recognizeForm';
 
 /** Several boxes can share one printed label, such as "Taxable amount". */
@@ -25,19 +24,10 @@ export type FormItems = {
   findInBand(top: number, bottom: number): FormItem[];
 };
 
-/** Words that forms print with a capital outside the labels that the definitions list. */
-const PRINTED_WORDS = createWordSet(`
-  form schedule part step copy omb no yes void corrected department treasury internal revenue service
-  irs presidential election campaign filing status single spouse you suff suffix state local locality
-  other code statutory employee employer retirement third party attachment sequence type print or
-  sign here date title check enter personal information amount income tax taxpayer identification
-  number tin ssn ein zip relationship dependents digital assets for recipient payer federal wage
-  statement and see note caution the fatca filer box dept corp use only total interest medical
-  street suite city foreign country simple complex trust initial final return ptin caf fax telephone`);
 const MAX_SHORT_LABEL_LENGTH = 8;
-const BOX_NUMBER = /^(?:Box )?\(?(?:\d\d?[a-z]?|[A-Za-z]|\d\([a-z])[.):]{0,2}$/i;
+const BOX_NUMBER = /^(?:Box )?\(?(?:\d\d?[a-z]?|[A-Za-z]|\d\([a-z])[.):]{0,2}(?: ?\$)?$/i;
 const AMOUNT = String.raw`\(?-?\$? ?(?:\d{1,3}(?:[,.]\d{3}){1,3}|\d{1,9})(?:[.,]\d\d|\.)?\)?`;
-const TRAILING_AMOUNT = new RegExp(String.raw`(?<=^|[ $])${AMOUNT}(?=[ $]{0,3}$)`);
+const TRAILING_AMOUNT = new RegExp(String.raw`(?<=^|[ $])${AMOUNT}(?=[ $.)]{0,3}$)`);
 const MAX_AMOUNT_LENGTH = 28;
 
 export function getMiddle({ y, h }: Box): number {
@@ -52,6 +42,10 @@ function findLabels(
 ): Label[] {
   const endsCell = ({ charEnd }: TextSpan) =>
     /^[.:]?(?:$|[\n\t]|\s\s)/.test(text.slice(charEnd, charEnd + 3));
+  const addPunctuation = (span: TextSpan) => ({
+    ...span,
+    charEnd: span.charEnd + getTextAfter(text, span, 3).search(/[^.):]|$/),
+  });
   const findField = (phrase: string) =>
     search(phrase).filter(
       (span) =>
@@ -59,7 +53,9 @@ function findLabels(
     );
   const found: Label[] = [
     ...fields.flatMap((field) =>
-      field.labels.flatMap(findField).map((span) => ({ ...span, field, boxes: [] })),
+      field.labels
+        .flatMap(findField)
+        .map((span) => ({ ...addPunctuation(span), field, boxes: [] })),
     ),
     ...boxes.flatMap((box) => search(box.label).map((span) => ({ ...span, boxes: [box] }))),
   ];
@@ -74,13 +70,7 @@ function findLabels(
 
 function classifyText(text: string): FormItem['role'] {
   if (BOX_NUMBER.test(text) || !/[\p{L}\d]/u.test(text)) return 'mark';
-  const words = text.match(/\p{L}{2,}/gu) ?? [];
-  const printedWords = words.filter(
-    (word) => isCommonWord(word) || PRINTED_WORDS.has(word.toLowerCase()),
-  );
-  const isStreetLine = /^\d{2,} /.test(text) && !words.some(isCommonWord);
-  const minimumShare = words.some(isCommonWord) ? 0.45 : 0.7;
-  return !isStreetLine && printedWords.length > words.length * minimumShare ? 'printed' : 'filled';
+  return isPrintedText(text) ? 'printed' : 'filled';
 }
 
 function splitCell(layout: PageLayout, cell: Cell, labels: Label[]): FormItem[] {

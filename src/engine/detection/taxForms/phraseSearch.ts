@@ -38,7 +38,7 @@ export function createPhraseSearch({ tokens }: PageLayout): PhraseSearch {
     return starts;
   }
 
-  return (phrase) => {
+  function findPhrase(phrase: string): TextSpan[] {
     const shape = phrase
       .toLowerCase()
       .split(/[^a-z\d]+/)
@@ -55,5 +55,12 @@ export function createPhraseSearch({ tokens }: PageLayout): PhraseSearch {
       if (!isWhole || !/^(?:\d{0,2}[a-f]?|form)$/.test(prefix)) return [];
       return { charStart: words[first].charStart, charEnd: words[last].charEnd };
     });
+  }
+
+  const spansByPhrase = new Map<string, TextSpan[]>();
+  return (phrase) => {
+    const spans = spansByPhrase.get(phrase) ?? findPhrase(phrase);
+    spansByPhrase.set(phrase, spans);
+    return spans;
   };
 }

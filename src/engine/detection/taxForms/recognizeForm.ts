@@ -1,7 +1,7 @@
 import type { TextSpan } from '../../../types/page';
 import type { PageLayout } from '../text/layout';
 import { getTextBefore } from '../text/spans';
-import { COMMON_FIELDS, type FormDefinition, TAX_FORMS } from './formDefinitions';
+import { type FieldDefinition, type FormDefinition, TAX_FORMS } from './formDefinitions';
 import type { PhraseSearch } from './phraseSearch';
 
 const MIN_LABEL_COUNT = 3;
@@ -12,7 +12,7 @@ const TITLE_SCORE = 4;
 
 /** Whether `span` starts its cell or follows a box number or an owner, unlike words in prose. */
 export function isLabelPosition(text: string, span: TextSpan): boolean {
-  return /(?:^|[\n\t]|\s\s|\b(?:\d\d?[a-z]?|[b-z]|[A-Z])[.)]? |^a |[\n\t(]a\)? |'[sS] |Your |List |Taxpayer |\/)$/.test(
+  return /(?:^|[\n\t]\(?|\s\s|\b(?:\d\d?[a-z]?|[b-z]|[A-Z])[.)]? |^a |[\n\t(]a\)? |'[sS] |Your |List |Taxpayer |\tor |\/)$/.test(
     getTextBefore(text, span, 12),
   );
 }
@@ -24,11 +24,15 @@ function countLabels({ text }: PageLayout, search: PhraseSearch, labels: string[
   ).length;
 }
 
-export function countIdentityLabels(layout: PageLayout, search: PhraseSearch): number {
+export function countIdentityLabels(
+  layout: PageLayout,
+  search: PhraseSearch,
+  fields: FieldDefinition[],
+): number {
   return countLabels(
     layout,
     search,
-    COMMON_FIELDS.flatMap((field) => field.labels),
+    fields.flatMap((field) => field.labels),
   );
 }
 
@@ -43,7 +47,6 @@ function isTitle(text: string, span: TextSpan): boolean {
 export function recognizeForm(
   layout: PageLayout,
   search: PhraseSearch,
-  identityLabelCount: number,
 ): FormDefinition | undefined {
   let best: FormDefinition | undefined;
   let bestScore = 0;
@@ -57,7 +60,8 @@ export function recognizeForm(
       search,
       form.boxes.map((box) => box.label),
     );
-    if (boxCount + identityLabelCount < MIN_LABEL_COUNT) continue;
+    const fieldCount = countIdentityLabels(layout, search, form.fields);
+    if (boxCount + fieldCount < MIN_LABEL_COUNT) continue;
     const isCorroborated = (hasHeading && numbers.length > 0) || boxCount >= MIN_LABEL_COUNT;
     const score =
       boxCount +

@@ -6,7 +6,7 @@ const GROUPED = String.raw`[1-9]\d{0,2}(?:,\d{3}){1,4}(?:\.\d{1,4})?`;
 const GROUPED_WITH_CENTS = String.raw`[1-9]\d{0,2}(?:[.,]\d{3}){1,3}[.,]\d\d`;
 const DECIMAL = String.raw`\d{1,9}\.\d{1,2}`;
 const AMOUNT = new RegExp(
-  String.raw`${CURRENCY_AMOUNT}|(?<!\d\.?)(?:${GROUPED_WITH_CENTS}|${GROUPED}|${DECIMAL})(?!\.?\d|-\d{2,4}-)`,
+  String.raw`${CURRENCY_AMOUNT}|(?<!\d\.?)(?:${GROUPED_WITH_CENTS}|${GROUPED}|${DECIMAL})(?!\.?\d|-\d{1,4}-)`,
   'g',
 );
 

@@ -8,6 +8,15 @@ export type CleanText = {
 
 const INVISIBLE_CHARACTER = /[\u00ad\u200b-\u200f\u202a-\u202e\u2060-\u2069\ufeff]|\r(?=\n)/g;
 const FULL_WIDTH_OFFSET = 0xfee0;
+/** OCR reads an S as a dollar sign, which would make part of an identifier pass for an amount. */
+const MISREAD_LETTER_S = new RegExp(
+  [
+    String.raw`\$(?<=(?:^|\s)(?:\d[A-Z\d-]{0,16}[A-Z]|[A-Z]{1,5}-?\d[A-Z\d-]{0,12})-?\$)(?=[A-Z]|\d{2,20}(?![.,]?\d))`,
+    String.raw`\$(?<=(?:\b(?:[Nn][Oo]\.|[Nn]umber|NUMBER|ID|MRN|VIN|DEA|[Ll]icense|[Pp]late)|#):?\s{0,4}\$)(?=\d{5,20}(?![.,]?\d))`,
+    String.raw`\$(?=\d{8,20}(?![.,]?\d)|\d{1,4}-\d{2,6}-\d)`,
+  ].join('|'),
+  'g',
+);
 
 /** Replaces typographic spaces, dashes and quotes with ASCII, and drops invisible characters. */
 export function cleanText(source: string): CleanText {
@@ -18,6 +27,7 @@ export function cleanText(source: string): CleanText {
     .replace(/[\u2010-\u2015\u2212]/g, '-')
     .replace(/[\u2018\u2019\u02bc\u00b4`]/g, "'")
     .replace(/[\u201c\u201d]/g, '"')
+    .replace(MISREAD_LETTER_S, 'S')
     .replace(/[\uff01-\uff5e]/g, (wide) =>
       String.fromCharCode(wide.charCodeAt(0) - FULL_WIDTH_OFFSET),
     );

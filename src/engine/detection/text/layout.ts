@@ -17,6 +17,8 @@ export type Cell = TextSpan & {
   below?: Cell;
   /** The top cell of this cell's table column. */
   header?: Cell;
+  /** The cell starts a line that stands apart from the previous one. */
+  startsParagraph?: boolean;
 };
 
 /** What detectors see of a page. Offsets refer to the clean `text`. */
@@ -33,6 +35,11 @@ export type PageLayout = CleanText & {
 const MAX_VERTICAL_GAP = 2.6;
 /** The share of a cell's height by which the cell above may reach into it. */
 const MAX_VERTICAL_OVERLAP = 0.6;
+/** In the page's usual distances between lines, so that double spacing is no paragraph gap. */
+const MIN_PARAGRAPH_PITCH = 1.45;
+/** In line heights. */
+const MIN_LINE_PITCH = 0.5;
+const MAX_LINE_PITCH = 2.6;
 
 function getWordBounds({ words }: PageText, span: TextSpan): Box {
   let [left, right, top, height, count] = [Infinity, -Infinity, 0, 0, 0];
@@ -107,12 +114,35 @@ function linkColumns(cells: Cell[]): void {
   }
 }
 
+function markParagraphs(cells: Cell[]): void {
+  const lineStarts = cells.filter((cell) => cell === cell.row[0]);
+  const pitches = lineStarts.slice(1).map(({ box }, index) => {
+    const { row } = lineStarts[index];
+    const previous = row[row.length - 1].box;
+    return (box.y - previous.y) / Math.max(box.h, previous.h);
+  });
+  const sorted = pitches
+    .filter((pitch) => pitch >= MIN_LINE_PITCH)
+    .sort((first, second) => first - second);
+  const usualPitch = Math.min(sorted[Math.floor(sorted.length / 4)], MAX_LINE_PITCH);
+  pitches.forEach((pitch, index) => {
+    lineStarts[index + 1].startsParagraph =
+      pitch < MIN_LINE_PITCH || pitch > usualPitch * MIN_PARAGRAPH_PITCH;
+  });
+}
+
+export function startsParagraph({ cellOfToken }: PageLayout, tokenIndex: number): boolean {
+  const cell = cellOfToken[tokenIndex];
+  return cell.startsParagraph === true && cell.tokenStart === tokenIndex;
+}
+
 export function analyzeLayout(page: PageText): PageLayout {
   const clean = cleanText(page.text);
   const tokens = tokenizeText(clean.text);
   const getLayoutBox = (span: TextSpan) => getWordBounds(page, clean.toSourceSpan(span));
   const cells = splitCells(tokens, getLayoutBox);
   linkColumns(cells);
+  markParagraphs(cells);
   const cellOfToken = new Array<Cell>(tokens.length);
   for (const cell of cells) cellOfToken.fill(cell, cell.tokenStart, cell.tokenEnd);
   return { ...clean, tokens, cells, cellOfToken, amounts: findAmounts(clean.text), getLayoutBox };

@@ -1,6 +1,6 @@
 <style>body { font: 14px/1.45 serif }</style>
 <h3><cite>Tidewater Home Lending</cite> Payoff Quote</h3>
-<p><var class="name">Lucian and Odette Marchetti</var><br><var class="address">55 Cormorant Reach, Unit 3B</var><br><var class="address">Mystic, Connecticut 06355</var></p>
+<p><var class="name">Lucian</var> <cite>and</cite> <var class="name">Odette Marchetti</var><br><var class="address">55 Cormorant Reach, Unit 3B</var><br><var class="address">Mystic, Connecticut 06355</var></p>
 <table>
 <tr><td>Mortgage reference</td><td><var class="account">0419-772-6038</var></td></tr>
 <tr><td>Secured property</td><td><var class="address">212 Pequot Trail, Pawcatuck, CT 06379</var></td></tr>

@@ -1,0 +1,3 @@
+<style>body { font: 13px/1.9 monospace }</style>
+<h4>EXAMINATION BY MS. <var class="name">THIBODEAUX</var></h4>
+<p>Q. State your name for the record.<br>A. <var class="name">Lamont Jerome Pickett</var>.<br>Q. Where do you live?<br>A. <var class="address">816 Garnet Row</var>, here in town.<br>Q. Who else was in the kitchen?<br>A. Just <var class="name">Shawna</var> and her boyfriend, <var class="name">Rico</var>.<br>Q. Did <var class="name">Rico</var> say anything to Mr. <var class="name">Feld</var>?<br>A. He told him to call <var class="phone">555-0148</var> and ask for <var class="name">Dee</var>.<br>MR. <var class="name">GOLDBERG</var>: Objection. Hearsay.<br>Q. Is Exhibit Four your statement for account <var class="account">7718204</var>?<br>A. Yes, it is.</p>

@@ -1,0 +1,5 @@
+<style>body { font: 14px/1.5 serif }</style>
+<h2>Durable Power of Attorney</h2>
+<p>Know all persons that <var class="name">Cornelius Baptiste</var>, whose taxpayer number is <var class="ssn">433-71-0926</var> (the Principal), makes <var class="name">Solange Baptiste-Roy</var> of <var class="address">2608 Esplanade Avenue, New Orleans, Louisiana 70119</var> his true and lawful Agent. If <var class="name">Solange</var> resigns, <var class="name">Ward Hill</var> succeeds her.</p>
+<p>Banking Powers. The Agent may draw on certificate of deposit <var class="account">90-4418273</var> and sell the camp known as <var class="address">71 Pelican Cut</var>. Gifts. The Agent may continue tuition payments for <var class="name">Remy</var> and <var class="name">Celeste</var>. Neither <var class="name">Hill</var> nor any Successor Agent may amend the Living Trust.</p>
+<p>Acknowledged before me by <var class="name">Cornelius Baptiste</var>, who produced passport <var class="other">548821907</var>.<br><var class="name">Trinh Lam</var>, Notary Public</p>
