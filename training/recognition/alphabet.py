@@ -12,7 +12,7 @@ ACCENTS: str = _ALPHABET["accents"]
 # Class 0 is the CTC blank, or no accent.
 CHARACTER_CLASS_COUNT = len(CHARACTERS) + 1
 ACCENT_CLASS_COUNT = len(ACCENTS) + 1
-TYPOGRAPHIC_VARIANTS = str.maketrans("\u2018\u2019\u201c\u201d\u2013\u2014", "''\"\"--")
+TYPOGRAPHIC_VARIANTS = str.maketrans("\u2018\u2019\u201c\u201d\u2013\u2014☒", "''\"\"--X")
 
 
 @cache

@@ -44,7 +44,8 @@ class PageLayout:
     def draw_text(self, text: str, style: TextStyle, area: PlacedLine, align: float) -> PlacedLine:
         """Draw `text` in `area`, from flush left at `align` 0 to flush right at 1."""
         y_scale = area.cap_height / CAP_HEIGHT
-        x_scale = y_scale * random.triangular(0.65, 1.25, 1)
+        is_double_width = style.font.kind in ("bitmap", "thermal") and random.random() < 0.15
+        x_scale = y_scale * random.triangular(0.65, 1.25, 1) * (1.9 if is_double_width else 1)
         line = typeset_line(text, style, max(area.right - area.left, 1) / x_scale)
         start, end = line.characters[0].left * x_scale, line.characters[-1].right * x_scale
         x = round((area.left - MARGIN * x_scale) * (1 - align) + (area.right - end) * align)
@@ -60,7 +61,7 @@ class PageLayout:
             return
         text = self.texts.generate_text(length, style.font.kind)
         if length == 1 and random.random() < 0.2:
-            text = random.choice("01112345678991$XABISTabcx")
+            text = random.choice("01112345678991$XABISTabcx☒☒")
         if style.comb_pitch and random.random() < 0.7:
             text = "".join(random.choices("01234567891-", k=11))
         line = self.draw_text(text, style, area, align)

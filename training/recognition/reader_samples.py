@@ -53,8 +53,8 @@ def draw_surroundings(line: TypesetLine) -> None:
         if random.random() < 0.17:
             columns = np.arange(ink.shape[1]) % random.choice([1, 1, 1, 8, 12]) < 5
             ink[y : y + random.randint(1, 4), columns] |= random.choice([255, 255, 127])
-    for x in (max(left - random.randint(6, 20), 0), right + random.randint(3, 18)):
-        if random.random() < 0.12:
+    for x in (max(left - random.randint(4, 20), 0), right + random.randint(3, 18)):
+        if random.random() < 0.15:
             ink[:, x : x + random.randint(1, 4)] = 255
     if random.random() < 0.03:
         start, end = ((random.randint(left, right + 40), y) for y in (0, LINE_HEIGHT))

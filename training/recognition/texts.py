@@ -83,11 +83,16 @@ class TextGenerator:
         address = fill_pattern(template).format(*random.sample(self.names, 3))
         return address.lower() + random.choice([".com", ".com", ".org", ".net", ".gov/", ".edu"])
 
+    def generate_compound(self) -> str:
+        template = random.choice(["{}/{}", "{}/{}", "{}({})", "{}-{}", "{}!", "{}#", "{}(s)"])
+        return template.format(random.choice(LABELS), random.choice(self.dictionary)[:6].title())
+
     def generate_phrase(self) -> str:
         weighted_generators = [
             (19, self.generate_prose),
             (10, self.generate_name),
             (2, self.generate_email),
+            (3, self.generate_compound),
             (17, generate_amount),
             (7, generate_identifier),
             (14, lambda: fill_pattern(random.choice(PATTERNS))),
@@ -99,7 +104,8 @@ class TextGenerator:
         weights, generators = zip(*weighted_generators, strict=True)
         templates = ["({})", "{},", "{},", "{}.", "{}.", "{};", '"{}"', "• {}", "{} \u2013", "{}*"]
         templates += ["\u201c{}\u201d", "{}\u2019s", "{}\u2014", "{} &", "{}?", "{} /", "{} -"]
-        template = random.choice(templates) if random.random() < 0.17 else "{}"
+        templates += ["☒ {}", " ☐{}"] * 2
+        template = random.choice(templates) if random.random() < 0.2 else "{}"
         return template.format(random.choices(generators, weights)[0]())
 
     def generate_text(self, min_length: int, font_kind: str) -> str:

@@ -40,6 +40,7 @@ def main() -> None:
     parser.add_argument("--data-directory", type=Path, required=True)
     parser.add_argument("--font-directory", type=Path, required=True)
     parser.add_argument("--checkpoint", type=Path, required=True)
+    parser.add_argument("--initial-checkpoint", type=Path, help="weights to start from")
     parser.add_argument("--step-count", type=int)
     parser.add_argument("--seed", type=int, default=1)
     arguments = parser.parse_args()
@@ -51,12 +52,12 @@ def main() -> None:
     cv2.setNumThreads(0)
     sources = FontCatalog(arguments.font_directory), TextGenerator(arguments.data_directory)
     step_count = arguments.step_count or DEFAULT_STEP_COUNTS[arguments.model]
-    if arguments.model == "detector":
-        generate_batch = partial(generate_detector_batch, *sources)
-        train_model(LineDetector(), generate_batch, step_count, arguments.checkpoint)
-    else:
-        generate_batch = partial(generate_reader_batch, *sources)
-        train_model(LineReader(), generate_batch, step_count, arguments.checkpoint)
+    is_detector = arguments.model == "detector"
+    model = LineDetector() if is_detector else LineReader()
+    if arguments.initial_checkpoint:
+        model.load_state_dict(torch.load(arguments.initial_checkpoint))
+    generate_batch = generate_detector_batch if is_detector else generate_reader_batch
+    train_model(model, partial(generate_batch, *sources), step_count, arguments.checkpoint)
 
 
 if __name__ == "__main__":

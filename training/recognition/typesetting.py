@@ -10,7 +10,7 @@ import numpy as np
 from cv2.typing import MatLike
 
 from recognition.alphabet import encode_character
-from recognition.fonts import CAP_HEIGHT, Font
+from recognition.fonts import CAP_HEIGHT, Font, Glyph
 
 LINE_HEIGHT = 72
 BASELINE = (LINE_HEIGHT + CAP_HEIGHT) // 2
@@ -51,8 +51,8 @@ def choose_style(font: Font, is_comb: bool = False) -> TextStyle:
     return TextStyle(font, tracking, min(space_width + max(tracking, 0), 34), comb_pitch)
 
 
-def is_readable(character: str) -> bool:
-    return encode_character(character)[0] > 0 or character in LIGATURES.values()
+def is_supported(character: str) -> bool:
+    return encode_character(character)[0] > 0 or character in ("☐", *LIGATURES.values())
 
 
 def draw_comb(ink: MatLike, pitch: int) -> None:
@@ -70,6 +70,20 @@ def draw_comb(ink: MatLike, pitch: int) -> None:
         ink[y : y + thickness, MARGIN:-MARGIN] = darkness
 
 
+def draw_check_box(is_checked: bool) -> Glyph:
+    size, inset = random.randint(22, 40), random.randint(1, 7)
+    mask = np.zeros((size + 1, size + 1), np.uint8)
+    cv2.rectangle(mask, (0, 0), (size, size), (255,), random.randint(2, 4))
+    near, far, middle = inset, size - inset, size // 2
+    cross = [[(near, near), (far, far)], [(near, far), (far, near)]]
+    tick = [[(near, middle), (middle - 2, far), (far, near)]]
+    if is_checked:
+        strokes = list(np.array(random.choice([cross, tick]), np.int32))
+        cv2.polylines(mask, strokes, False, (255,), random.randint(1, 4), cv2.LINE_AA)
+    advance = size if is_checked else size + random.randint(6, 22)
+    return Glyph(mask, 0, -(CAP_HEIGHT + size) // 2, advance)
+
+
 def typeset_line(text: str, style: TextStyle, max_width: float) -> TypesetLine:
     """Set as much of `text` as fits in `max_width` pixels, and at least one character."""
     font = style.font
@@ -80,8 +94,8 @@ def typeset_line(text: str, style: TextStyle, max_width: float) -> TypesetLine:
     characters: list[PlacedCharacter] = []
     pen, previous = float(MARGIN), " "
     for character in text:
-        glyph = font.get_glyph(character)
-        if glyph is None or character == previous == " " or not is_readable(character):
+        glyph = draw_check_box(character == "☒") if character in "☐☒" else font.get_glyph(character)
+        if glyph is None or character == previous == " " or not is_supported(character):
             continue
         advance = style.space_width if character == " " else glyph.advance + style.tracking
         if character == "." and font.kind in ("bitmap", "thermal"):
@@ -96,6 +110,10 @@ def typeset_line(text: str, style: TextStyle, max_width: float) -> TypesetLine:
         y = 40 + BASELINE + glyph.top + (random.randint(-1, 1) if font.kind == "hand" else 0)
         region = ink[y : y + height, x : x + width]
         np.maximum(region, glyph.mask, out=region)
+        if character == "☐":
+            # An empty check box is part of the space before it.
+            pen += advance
+            continue
         extent = (pen, pen + advance) if character == " " else (x, x + width)
         is_ligature = character in LIGATURES.values()
         letters = unicodedata.normalize("NFKC", character) if is_ligature else character

@@ -1,5 +1,6 @@
 import { degrees, grayscale } from '@cantoo/pdf-lib';
 import { createNodeEngine } from '../../../evaluation/runtime/nodeEngine';
+import { renderJpeg } from '../../../src/engine/imaging/jpegRendering';
 import { createRecognizer } from '../../../src/engine/recognition/createRecognizer';
 import { getSpanBoxes } from '../../../src/engine/recognition/spanBoxes';
 import { CanceledError } from '../../../src/engine/runtime/scheduling';
@@ -95,6 +96,34 @@ describe('reading', () => {
     expect(text.replace(/\s/g, '')).toBe('411673918');
   });
 
+  test('faint print far from other ink is read', async () => {
+    const { text } = await readDrawing((page) => {
+      drawParagraph(page);
+      page.drawText('412-67-3908', { x: 400, y: 100, color: grayscale(0.85) });
+    });
+    expect(text).toBe(`${PARAGRAPH}\n412-67-3908`);
+  });
+
+  test('print at the very corners of the page is read', async () => {
+    const { text } = await readDrawing((page) => {
+      page.drawText('412-67-3908', { x: 0.5, y: 783 });
+      page.drawText('8830417265', { x: 550, y: 1 });
+    });
+    expect(text).toBe('412-67-3908\n8830417265');
+  });
+
+  test.each([
+    [1, 1],
+    [3, 2001],
+    [1003, 17],
+  ])('a blank image of %d x %d pixels has no words', async (width, height) => {
+    const jpeg = renderJpeg(engine.skia, { width, height }, (canvas) =>
+      canvas.clear(engine.skia.Color('white')),
+    );
+    const source = await engine.importer.open(jpeg);
+    expect((await recognizePage(engine, await source.renderPage(0))).words).toEqual([]);
+  });
+
   test('text under a watermark is read', async () => {
     const { text } = await readDrawing((page) => {
       page.drawText('COPY', { x: 80, y: 660, size: 100, color: grayscale(0.8) });
@@ -162,6 +191,13 @@ describe("a PDF's text layer", () => {
       expect(await readWithLayerText('412-67-3908', layerText)).toBe('412-67-3908');
     },
   );
+
+  test('the words that it confirms have confidence 1', async () => {
+    const { words } = await readDrawing((page) =>
+      page.drawText(PARAGRAPH, { x: 72, y: 700, size: 6 }),
+    );
+    expect(new Set(words.map((word) => word.confidence))).toEqual(new Set([1]));
+  });
 
   test('it settles letters that look the same', async () => {
     expect(await readWithLayerText('KlIq', 'KlIq')).toBe('KlIq');

@@ -1,27 +1,8 @@
-import { CLASS_COUNT, encodeText } from '../../../src/engine/recognition/alphabet';
 import { decodeWords, scoreText } from '../../../src/engine/recognition/ctc';
-
-const WHOLE_LINE = { start: 0, end: 100 };
-
-/** Each frame maps characters to probabilities, the best first. "_" is the blank. */
-function createFrames(distributions) {
-  const getClass = (character) => (character === '_' ? 0 : encodeText(character)[0]);
-  const probabilities = new Float32Array(distributions.length * CLASS_COUNT);
-  distributions.forEach((distribution, frame) => {
-    for (const [character, probability] of Object.entries(distribution)) {
-      probabilities[frame * CLASS_COUNT + getClass(character)] = probability;
-    }
-  });
-  const bestClasses = Int32Array.from(distributions, (frame) => getClass(Object.keys(frame)[0]));
-  return { start: 0, step: 1, probabilities, bestClasses };
-}
-
-function createCertainFrames(path) {
-  return createFrames([...path].map((character) => ({ [character]: 1 })));
-}
+import { createFrames, WHOLE_LINE } from '../../../test/recognition/frames';
 
 test('decoding collapses repeats unless a blank separates them', () => {
-  const words = decodeWords(createCertainFrames('aal_l  _in'), WHOLE_LINE);
+  const words = decodeWords(createFrames('aal_l  _in'), WHOLE_LINE);
   expect(words.map(({ text }) => text)).toEqual(['all', 'in']);
 });
 
@@ -39,9 +20,9 @@ test('one doubtful character lowers the confidence of its word only', () => {
 });
 
 test('scoring ignores spaces, accents and typographic variants', () => {
-  expect(scoreText(createCertainFrames("fie's"), WHOLE_LINE, 'ﬁ é’s')).toBe(1);
+  expect(scoreText(createFrames("fie's"), WHOLE_LINE, 'ﬁ é’s')).toBe(1);
 });
 
 test('a character outside the alphabet has probability 0', () => {
-  expect(scoreText(createCertainFrames('a__'), WHOLE_LINE, 'a語')).toBe(0);
+  expect(scoreText(createFrames('a__'), WHOLE_LINE, 'a語')).toBe(0);
 });

@@ -40,6 +40,18 @@ const TABLE_TEXT = [
   'Balance at the end\t980.10',
 ].join('\n');
 
+const LEFT_PROSE = [
+  'The tenant shall keep the',
+  'premises in good repair and',
+  'return all of the keys.',
+];
+const RIGHT_PROSE = [
+  'The landlord may enter the',
+  'unit after one day of',
+  'notice has been given here.',
+];
+const PROSE_COLUMNS = [...stackLines(LEFT_PROSE, 50, 100), ...stackLines(RIGHT_PROSE, 250, 100)];
+
 describe('reading order', () => {
   test('a table row stays on one line', () => {
     expect(layOutLines(TABLE).text).toBe(TABLE_TEXT);
@@ -55,18 +67,58 @@ describe('reading order', () => {
   });
 
   test('columns of prose are not interleaved', () => {
-    const left = [
-      'The tenant shall keep the',
-      'premises in good repair and',
-      'return all of the keys.',
+    expect(layOutLines(PROSE_COLUMNS).text).toBe([...LEFT_PROSE, ...RIGHT_PROSE].join('\n'));
+  });
+
+  test('a table right below columns of prose keeps its rows', () => {
+    const { text } = layOutLines([
+      ...PROSE_COLUMNS,
+      ...stackLines(['Rent', 'Parking', 'Storage'], 50, 160),
+      ...stackLines(['950.00', '40.00', '15.00'], 250, 160),
+    ]);
+    const tableRows = ['Rent\t950.00', 'Parking\t40.00', 'Storage\t15.00'];
+    expect(text.split('\n')).toEqual([...LEFT_PROSE, ...RIGHT_PROSE, ...tableRows]);
+  });
+
+  test('an address beside labelled values stays together', () => {
+    const address = ['Ilse Villalobos', '19 Elm Court', 'Austin, TX 78701'];
+    const values = ['Policy: 4471', 'Agent: Noor', 'Term: 6 months'];
+    const { text } = layOutLines([
+      ...stackLines(address, 50, 100),
+      ...stackLines(values, 500, 100),
+    ]);
+    expect(text.split('\n')).toEqual([...address, ...values]);
+  });
+
+  test('a side note stays together', () => {
+    const values = ['Policy: 4471', 'Agent: Noor', 'Term: 6 months'];
+    const { text } = layOutLines([
+      ...stackLines(values, 50, 100),
+      ...stackLines(LEFT_PROSE, 500, 100),
+    ]);
+    expect(text.split('\n')).toEqual([...values, ...LEFT_PROSE]);
+  });
+
+  test("a table's column in lower case is no side note", () => {
+    const drugs = ['Metformin', 'Lisinopril', 'Ibuprofen'];
+    const directions = ['twice daily with food', 'once daily at night', 'as needed for pain'];
+    const { text } = layOutLines([
+      ...stackLines(drugs, 50, 100),
+      ...stackLines(directions, 300, 100),
+    ]);
+    expect(text.split('\n')).toEqual(drugs.map((drug, index) => `${drug}\t${directions[index]}`));
+  });
+
+  test("a numbered box's amount stays with its label at the same type size", () => {
+    const fields = [
+      ['1 Wages', '520.00'],
+      ['2 Tax withheld', '61.00'],
+      ['3 Tips', '7.50'],
     ];
-    const right = [
-      'The landlord may enter the',
-      'unit after one day of',
-      'notice has been given here.',
-    ];
-    const { text } = layOutLines([...stackLines(left, 50, 100), ...stackLines(right, 250, 100)]);
-    expect(text).toBe([...left, ...right].join('\n'));
+    const { text } = layOutLines(
+      fields.flatMap((field, index) => stackLines(field, 50 + 200 * index, 100)),
+    );
+    expect(text.split('\n')).toEqual(fields.map((field) => field.join('\t')));
   });
 
   test('a table with two long text columns keeps its rows', () => {
@@ -93,7 +145,7 @@ describe('reading order', () => {
       ['Villalobos', 450, 115],
       ['711.00', 750, 115],
     ]);
-    expect(text).toBe('First name\tIlse\nSuffix\nLast name\tVillalobos\nPremium\t711.00');
+    expect(text).toBe('First name\tIlse\nLast name\tVillalobos\nPremium\t711.00\nSuffix');
   });
 
   test('every word appears once, at its own offsets', () => {

@@ -12,8 +12,14 @@ export type Frames = {
   accentClasses?: Int32Array;
 };
 
-/** `range` reaches from the space before the word to the space after it. */
-export type DecodedWord = LineWord & { range: LineRange };
+export type DecodedWord = LineWord & {
+  /** From the space before the word to the space after it. */
+  range: LineRange;
+  /** A PDF's own, slightly different spelling, which the reader did not accept. */
+  layerText?: string;
+};
+
+const NEGLIGIBLE_PROBABILITY = 1e-7;
 
 export function getFrameIndex(frames: Frames, offset: number): number {
   const index = Math.round((offset - frames.start) / frames.step);
@@ -31,11 +37,13 @@ function scoreClasses(frames: Frames, range: LineRange, classes: number[]): numb
   const endingInBlank = new Float64Array(classes.length + 1);
   const endingInCharacter = new Float64Array(classes.length + 1);
   endingInBlank[0] = 1;
+  // Paths outside these counts are negligible.
+  let [minCount, maxCount] = [1, 1];
   const endFrame = getFrameIndex(frames, range.end);
   for (let frame = getFrameIndex(frames, range.start); frame < endFrame; frame++) {
     const row = frame * CLASS_COUNT;
     const blank = probabilities[row + BLANK_CLASS] + probabilities[row + SPACE_CLASS];
-    for (let count = classes.length; count > 0; count--) {
+    for (let count = Math.min(maxCount, classes.length); count >= minCount; count--) {
       const isRepeat = count > 1 && classes[count - 1] === classes[count - 2];
       const entering = endingInBlank[count - 1] + (isRepeat ? 0 : endingInCharacter[count - 1]);
       const staying = endingInCharacter[count];
@@ -43,6 +51,9 @@ function scoreClasses(frames: Frames, range: LineRange, classes: number[]): numb
       endingInBlank[count] = (endingInBlank[count] + staying) * blank;
     }
     endingInBlank[0] *= blank;
+    if (endingInCharacter[maxCount] > NEGLIGIBLE_PROBABILITY) maxCount++;
+    const trailing = endingInBlank[0] + endingInBlank[minCount] + endingInCharacter[minCount];
+    if (trailing < NEGLIGIBLE_PROBABILITY) minCount++;
   }
   return Math.min(1, endingInBlank[classes.length] + endingInCharacter[classes.length]);
 }

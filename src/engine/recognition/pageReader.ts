@@ -15,11 +15,19 @@ import {
 } from './textLine';
 
 const MIN_UPSIDE_DOWN_SHARE = 0.3;
+const MIN_REVERSED_CONFIDENCE = 0.75;
 const MIN_LEGIBLE_CHARACTER_COUNT = 1.5;
 const MIN_SYMBOL_CONFIDENCE = 0.8;
 /** In cap heights. */
 const MIN_UNREAD_LINE_LENGTH = 2;
 const MAX_FRAGMENT_DEPTH = 0.7;
+
+/** Handwritten digits can pass for other digits when turned over, so a level line needs proof. */
+function isBetterReversed(result: ReadLine, reversed: ReadLine): boolean {
+  const characterCount = sumValues(reversed.words, ({ text }) => text.length);
+  const minCount = getLineRotation(result) === 0 ? MIN_REVERSED_CONFIDENCE * characterCount : 0;
+  return countReliableCharacters(reversed) > Math.max(countReliableCharacters(result), minCount);
+}
 
 /** The detector does not know which end of a line is its start, so suspect lines get both tries. */
 async function readInBestDirection(
@@ -37,15 +45,26 @@ async function readInBestDirection(
   const alternatives = new Map(suspects.map((result, index) => [result, reversedResults[index]]));
   return results.map((result) => {
     const reversed = alternatives.get(result) ?? result;
-    return countReliableCharacters(reversed) > countReliableCharacters(result) ? reversed : result;
+    return isBetterReversed(result, reversed) ? reversed : result;
   });
 }
 
 /** Lone specks and leader dots read as punctuation. */
 function isNoise({ line, words }: ReadLine): boolean {
   const isMeaningful = ({ text, confidence }: LineWord): boolean =>
-    /[\p{L}\d]/u.test(text) || (confidence > MIN_SYMBOL_CONFIDENCE && /[^.,'_]/.test(text));
+    /[\p{L}\d]/u.test(text) || (confidence > MIN_SYMBOL_CONFIDENCE && /[^.,'_•]/.test(text));
   return words.length > 0 ? !words.some(isMeaningful) : line.length < MIN_UNREAD_LINE_LENGTH;
+}
+
+function removeLeaderDots(result: ReadLine): ReadLine {
+  const { words } = result;
+  // A widely spaced decimal point is a word of its own too.
+  const isDecimalPoint = (index: number): boolean =>
+    /\d \. \d/.test([-1, 0, 1].map((step) => words[index + step]?.text).join(' '));
+  return {
+    ...result,
+    words: words.filter(({ text }, index) => /[^.]/.test(text) || isDecimalPoint(index)),
+  };
 }
 
 /**
@@ -82,5 +101,6 @@ export async function readPage(
   return results
     .slice(lines.length)
     .reduce(mergeAlternative, results.slice(0, lines.length))
-    .filter((result) => !isNoise(result));
+    .filter((result) => !isNoise(result))
+    .map(removeLeaderDots);
 }

@@ -1,11 +1,12 @@
 import type { Tensor } from '../runtime/inference';
 import { BLANK_CLASS, CLASS_COUNT } from './alphabet';
-import { type DecodedWord, decodeWords, type Frames, scoreText } from './ctc';
+import { type DecodedWord, type Frames } from './ctc';
 import type { GrayPage } from './grayPage';
 import { cropStrip, type StripFormat } from './lineCropper';
 import { LINE_MARGIN, type ReadLine } from './lineReader';
 import type { RecognitionModels } from './models';
 import type { LineRange, TextLine } from './textLine';
+import { checkSpelling, reconcileWord } from './wordChoice';
 
 const STRIP_FORMAT: StripFormat = { height: 48, rowsPerCapHeight: 27, columnsPerCapHeight: 27 };
 const FRAME_WIDTH = 8;
@@ -13,9 +14,6 @@ const CHANNEL_COUNT = 3;
 const MIN_TRUSTED_CONFIDENCE = 0.9;
 /** In cap heights. */
 const CROP_MARGIN = 0.1;
-const HALF_CHARACTER_WIDTH = 0.4;
-/** Keeps one model's certainty from overruling the other model altogether. */
-const PROBABILITY_FLOOR = 0.002;
 
 function repeatChannels({ data, dims: [, height, width] }: Tensor): Tensor {
   const channels = new Float32Array(CHANNEL_COUNT * data.length);
@@ -51,40 +49,14 @@ export async function rereadRange(
   return { start, step, probabilities, bestClasses };
 }
 
-/** Chooses the reading of `word` that the two models together find more probable. */
-function reconcileWord(word: DecodedWord, first: Frames, second: Frames): DecodedWord[] {
-  const { range } = word;
-  const scoreJointly = (text: string): number =>
-    (scoreText(first, range, text) + PROBABILITY_FLOOR) *
-    (scoreText(second, range, text) + PROBABILITY_FLOOR);
-  const alternatives = decodeWords(second, range);
-  const alternativeText = alternatives.map(({ text }) => text).join('');
-  const [ownScore, alternativeScore] = [scoreJointly(word.text), scoreJointly(alternativeText)];
-
-  if (alternativeScore === ownScore) {
-    const doubt = (1 - word.confidence) * (1 - scoreText(second, range, word.text));
-    return [{ ...word, confidence: 1 - doubt }];
-  }
-  const ownShare = ownScore / (ownScore + alternativeScore);
-  // PP-OCR often returns nothing for a lone character, so its silence removes no word.
-  if (alternatives.length === 0) return [word];
-  if (ownShare > 0.5) return [{ ...word, confidence: word.confidence * ownShare }];
-  const lastIndex = alternatives.length - 1;
-  return alternatives.map((part, index) => ({
-    ...part,
-    start: index === 0 ? Math.min(word.start, part.start - HALF_CHARACTER_WIDTH) : part.range.start,
-    end: index === lastIndex ? Math.max(word.end, part.end + HALF_CHARACTER_WIDTH) : part.range.end,
-    confidence: part.confidence * (1 - ownShare),
-  }));
-}
-
 function isDoubtful(word: DecodedWord | undefined): boolean {
-  return word !== undefined && word.confidence < MIN_TRUSTED_CONFIDENCE;
+  if (!word) return false;
+  return word.confidence < MIN_TRUSTED_CONFIDENCE || word.layerText !== undefined;
 }
 
 /** A line in which the line reader saw nothing counts as one doubtful word. */
-function getWordsToCheck({ line, words }: ReadLine): DecodedWord[] {
-  if (words.length > 0) return words;
+function getWordsToCheck({ line, frames, words }: ReadLine): DecodedWord[] {
+  if (words.length > 0) return words.map((word) => checkSpelling(word, frames));
   const range = { start: -LINE_MARGIN, end: line.length + LINE_MARGIN };
   return [{ text: '', start: 0, end: line.length, confidence: 0, range }];
 }

@@ -1,15 +1,17 @@
+import { distance } from 'fastest-levenshtein';
 import type { Size } from '../../types/geometry';
 import type { TextLayerWord } from '../../types/page';
 import { normalizeTypography } from './alphabet';
 import { type DecodedWord, type Frames, scoreText } from './ctc';
 import type { ReadLine } from './lineReader';
-import { getRangeBounds, locateOffset, type TextLine } from './textLine';
+import { getRangeBounds, joinTexts, locateOffset, type TextLine } from './textLine';
 
 /** In page pixels. */
 type LayerWord = { text: string; left: number; right: number; middle: number };
 
 const MIN_LIKELIHOOD_RATIO = 0.01;
 const MIN_PROBABILITY = 0.002;
+const MAX_DISPUTED_EDIT_COUNT = 2;
 /** How far the middle of a word's ink can be from its line's center, in cap heights. */
 const MAX_WORD_DEPTH = 0.75;
 
@@ -28,10 +30,6 @@ function findAlignedWords(line: TextLine, word: DecodedWord, row: LayerWord[]): 
   });
 }
 
-function joinTexts(words: { text: string }[]): string {
-  return words.map(({ text }) => text).join('');
-}
-
 function verifyWord(word: DecodedWord, frames: Frames, layerText: string): DecodedWord {
   const text = normalizeTypography(layerText);
   if (!/^\S+$/.test(text)) return word;
@@ -39,7 +37,8 @@ function verifyWord(word: DecodedWord, frames: Frames, layerText: string): Decod
   const fitsPixels =
     mergeLookalikes(text) === mergeLookalikes(word.text) ||
     scoreText(frames, word.range, text) >= minProbability;
-  return fitsPixels ? { ...word, text, confidence: 1 } : word;
+  if (fitsPixels) return { ...word, text, confidence: 1 };
+  return distance(text, word.text) <= MAX_DISPUTED_EDIT_COUNT ? { ...word, layerText: text } : word;
 }
 
 function verifyLine({ line, frames, words }: ReadLine, row: LayerWord[]): DecodedWord[] {

@@ -22,6 +22,10 @@ const ASCENT = 0.74;
 const DESCENT = 0.86;
 export const CAP_HEIGHTS_PER_LINE = ASCENT + DESCENT;
 
+export function joinTexts(words: { text: string }[]): string {
+  return words.map(({ text }) => text).join('');
+}
+
 export function createTextLine(points: CenterPoint[]): TextLine {
   let length = 0;
   const knots = points.map(({ x, y, capHeight }, index) => {

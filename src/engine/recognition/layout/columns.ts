@@ -4,10 +4,12 @@ import {
   createCell,
   getCellText,
   getMiddle,
+  isAmount,
   type PlacedWord,
   type Row,
   splitAtGaps,
 } from './rows';
+import { isCityLine, startsInLowerCase } from './textBlocks';
 
 /** The rows from `start` on are divided at `edges`, the right column's left edge in each row. */
 type Gutter = { start: number; edges: number[]; width: number };
@@ -20,21 +22,23 @@ const MAX_ADDRESS_ROW_PITCH = 1.7;
 const MIN_PROSE_WORD_COUNT = 4;
 const MIN_PROSE_LINE_COUNT = 3;
 const MAX_ADDRESS_LINE_COUNT = 7;
-const CITY_LINE = /\b[A-Z]{2},? \d{5}(?:-\d{4})?$/;
+const MIN_TABLE_CELL_COUNT = 3;
 
 function isProseLine({ words }: Cell): boolean {
   return words.length >= MIN_PROSE_WORD_COUNT;
 }
 
-function isCityLine(cell: Cell): boolean {
-  return CITY_LINE.test(getCellText(cell));
+/** A list's numbers and bullets do not count as cells. */
+function isTableRow(row: Row): boolean {
+  const shortCells = row.filter((cell) => !isProseLine(cell) && /\w{3}/.test(getCellText(cell)));
+  return shortCells.length >= MIN_TABLE_CELL_COUNT || (row.length > 1 && row.some(isAmount));
 }
 
 /** Running text has long lines, and sentences that go on in lower case. A table has neither. */
 function isProse(rows: Row[]): boolean {
   const cells = rows.flat();
   const proseCount = cells.filter(isProseLine).length;
-  const continuedCount = cells.filter(({ words }) => /^[a-z]/.test(words[0].text)).length;
+  const continuedCount = cells.filter(startsInLowerCase).length;
   return (
     proseCount >= Math.max(MIN_PROSE_LINE_COUNT, cells.length * 0.55) &&
     continuedCount >= cells.length * 0.2
@@ -66,7 +70,7 @@ function traceGutter(rows: Row[], rowIndex: number, cell: Cell, maxPitch: number
       const pitch = Math.abs(getMiddle(rows[index][0]) - getMiddle(rows[index - step][0]));
       const boxes = rows[index].flatMap(({ words }) => words.map((word) => word.layoutBox));
       const isCrossed = boxes.some(({ x, w }) => x < edge - width && x + w > edge - width);
-      if (isCrossed || pitch > maxPitch * cell.box.h) break;
+      if (isCrossed || pitch > maxPitch * cell.box.h || isTableRow(rows[index])) break;
       edges.push(boxes.find(({ x }) => Math.abs(x - edge) < width)?.x ?? edge);
     }
     return edges;
@@ -92,6 +96,7 @@ function splitAtGutter(rows: Row[], { start, edges, width }: Gutter): Row[][] {
 function findColumnGutter(rows: Row[]): Gutter | undefined {
   const rejected: Gutter[] = [];
   for (const [rowIndex, row] of rows.entries()) {
+    if (isTableRow(row)) continue;
     // A detected line may run across a narrow gutter.
     for (const cell of row.flatMap((whole) => splitAtGaps(whole.words, getMinGutterWidth(whole)))) {
       if (isCityLine(cell)) {

@@ -7,6 +7,7 @@ import { separateColumns } from './columns';
 import { createLayoutTransform } from './deskew';
 import { pairFormFields } from './formFields';
 import { groupRows, type PlacedWord } from './rows';
+import { gatherTextBlocks } from './textBlocks';
 
 /** A line that is steeper than this after deskewing stands outside the page's rows. */
 const MAX_ROW_SLOPE = 0.2;
@@ -56,9 +57,8 @@ export function buildPageText(lines: WordLine[], page: Size, rotation: Rotation)
     return Math.abs(last.y - first.y) < MAX_ROW_SLOPE * (last.x - first.x);
   };
 
-  const rows = pairFormFields(
-    separateColumns(groupRows(readLines.filter(isLevel).map(placeWords))),
-  );
+  const printedRows = groupRows(readLines.filter(isLevel).map(placeWords));
+  const rows = pairFormFields(gatherTextBlocks(separateColumns(printedRows)));
   const levelRows = rows.map((row) => row.map(({ words }) => words));
   const turnedRows = readLines
     .filter((line) => !isLevel(line))

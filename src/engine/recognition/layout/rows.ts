@@ -15,6 +15,9 @@ export type Row = Cell[];
 const MAX_WORD_GAP = 1.3;
 const MAX_FRAGMENT_GAP = 0.5;
 const MAX_ROW_DEVIATION = 0.45;
+const MAX_ROW_DRIFT = 0.8;
+/** Of two rows at a similar height, a cell joins the one that ends nearer to it. */
+const COST_PER_GAP = 0.005;
 
 export function getRight({ box }: Cell): number {
   return box.x + box.w;
@@ -26,6 +29,10 @@ export function getMiddle({ box }: Cell): number {
 
 export function getCellText({ words }: Cell): string {
   return words.map(({ text }) => text).join(' ');
+}
+
+export function isAmount(cell: Cell): boolean {
+  return /^[-($€£ ]*[\d,]+\.\d\d\)?$/.test(getCellText(cell));
 }
 
 /** Negative where the cells overlap. */
@@ -59,32 +66,30 @@ export function splitAtGaps(words: PlacedWord[], maxGap: number): Cell[] {
   );
 }
 
-/** Compares with the row's nearest cell, so that a row may drift across a curled page. */
-function getRowDeviation(row: Row, cell: Cell): number {
-  const nearest = row.reduce((best, other) =>
-    getHorizontalGap(other, cell) < getHorizontalGap(best, cell) ? other : best,
-  );
-  const height = (nearest.box.h + cell.box.h) / 2;
-  if (getHorizontalGap(nearest, cell) < -height) return Infinity;
-  return Math.abs(getMiddle(nearest) - getMiddle(cell)) / height;
+/** Compares with the row's last cell, so that a row may drift across a curled page. */
+function getJoinCost(row: Row, cell: Cell): number {
+  const last = row[row.length - 1];
+  const height = (last.box.h + cell.box.h) / 2;
+  const deviation = Math.abs(getMiddle(last) - getMiddle(cell)) / height;
+  if (deviation > MAX_ROW_DEVIATION) return Infinity;
+  const gap = getHorizontalGap(last, cell) / height;
+  // Without the limit on drift, staggered columns would chain into one row.
+  const drift = Math.abs(getMiddle(row[0]) - getMiddle(cell)) / Math.max(row[0].box.h, cell.box.h);
+  return gap < -1 || drift > MAX_ROW_DRIFT ? Infinity : deviation + gap * COST_PER_GAP;
 }
 
 /** Groups lines of words into rows, from top to bottom. */
 export function groupRows(lines: PlacedWord[][]): Row[] {
   const cells = lines.flatMap((words) => splitAtGaps(words, MAX_WORD_GAP));
   const rows: Row[] = [];
-  for (const cell of cells.sort((first, second) => getMiddle(first) - getMiddle(second))) {
-    const row = rows.at(-1);
-    // Without the limit on drift, staggered columns would chain into one row.
-    const isNear =
-      row && getMiddle(cell) - getMiddle(row[0]) < 0.8 * Math.max(cell.box.h, row[0].box.h);
-    if (isNear && getRowDeviation(row, cell) < MAX_ROW_DEVIATION) row.push(cell);
+  for (const cell of cells.sort((first, second) => first.box.x - second.box.x)) {
+    const costs = rows.map((row) => getJoinCost(row, cell));
+    const minCost = Math.min(...costs);
+    if (minCost < Infinity) rows[costs.indexOf(minCost)].push(cell);
     else rows.push([cell]);
   }
-  return rows.map((row) =>
-    joinCloseCells(
-      row.sort((first, second) => first.box.x - second.box.x),
-      MAX_FRAGMENT_GAP,
-    ),
-  );
+  const getRowMiddle = (row: Row): number => sumValues(row, getMiddle) / row.length;
+  return rows
+    .map((row) => joinCloseCells(row, MAX_FRAGMENT_GAP))
+    .sort((first, second) => getRowMiddle(first) - getRowMiddle(second));
 }
