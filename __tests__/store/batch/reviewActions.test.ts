@@ -57,15 +57,15 @@ describe('a page that was absent while a value was covered', () => {
   });
 
   test('fails the leak check', () => {
-    expect(app.getBatch().findLeaks(memoId)).toMatchObject([{ value: 'Heron' }]);
+    expect(app.getBatch().findLeaks([letterId, memoId])).toMatchObject([{ value: 'Heron' }]);
   });
 
   test.each([
     [true, '[OTHER_1] ends.'],
     [false, 'Heron ends.'],
   ])('passes it once the leak is resolved with redacted = %s', (redacted, expected) => {
-    app.getBatch().resolveLeaks(memoId, app.getBatch().findLeaks(memoId), redacted);
-    expect(app.getBatch().findLeaks(memoId)).toEqual([]);
+    app.getBatch().resolveLeaks(app.getBatch().findLeaks([letterId, memoId]), redacted);
+    expect(app.getBatch().findLeaks([letterId, memoId])).toEqual([]);
     expect(approveAndProtect(memoId)).toContain(expected);
   });
 });

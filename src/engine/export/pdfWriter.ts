@@ -1,6 +1,7 @@
 import {
   beginText,
   endText,
+  PDFContentStream,
   PDFDocument,
   type PDFFont,
   type PDFPage,
@@ -15,8 +16,8 @@ import type { Rotation } from '../../types/geometry';
 import type { TextLayerWord } from '../../types/page';
 import { yieldToEventLoop } from '../runtime/scheduling';
 
-/** The page, its content stream and its image. */
-const OBJECTS_PER_PAGE = 3;
+/** The page, its image and its two content streams. */
+const OBJECTS_PER_PAGE = 4;
 const COURIER_ADVANCE = 0.6;
 /** The distance from the middle of a line down to its baseline, in em. */
 const BASELINE_OFFSET = 0.25;
@@ -28,6 +29,8 @@ export type PdfPageContent = {
   searchableText?: { words: TextLayerWord[]; rotation: Rotation };
 };
 
+const roundPoints = (points: number): number => Math.round(points * 100) / 100;
+
 function drawInvisibleText(
   page: PDFPage,
   font: PDFFont,
@@ -37,11 +40,11 @@ function drawInvisibleText(
   const supportedCodePoints = new Set(font.getCharacterSet());
   const cosine = Math.round(Math.cos((-rotation * Math.PI) / 180));
   const sine = Math.round(Math.sin((-rotation * Math.PI) / 180));
-  page.pushOperators(
+  const operators = [
     beginText(),
     setTextRenderingMode(TextRenderingMode.Invisible),
     setFontAndSize(page.node.newFontDictionary(font.name, font.ref), 1),
-  );
+  ];
   for (const { text, box } of words) {
     // A letter outside the font's encoding stays searchable as its unaccented form.
     const characters = [...text]
@@ -57,19 +60,21 @@ function drawInvisibleText(
     const stretch = length / (characters.length * COURIER_ADVANCE);
     const centerX = (box.x + box.w / 2) * width;
     const centerY = (1 - box.y - box.h / 2) * height;
-    page.pushOperators(
+    operators.push(
       setTextMatrix(
-        stretch * cosine,
-        stretch * sine,
-        -size * sine,
-        size * cosine,
-        centerX - (length / 2) * cosine + size * BASELINE_OFFSET * sine,
-        centerY - (length / 2) * sine - size * BASELINE_OFFSET * cosine,
+        roundPoints(stretch * cosine),
+        roundPoints(stretch * sine),
+        roundPoints(-size * sine),
+        roundPoints(size * cosine),
+        roundPoints(centerX - (length / 2) * cosine + size * BASELINE_OFFSET * sine),
+        roundPoints(centerY - (length / 2) * sine - size * BASELINE_OFFSET * cosine),
       ),
       showText(font.encodeText(`${characters.join('')} `)),
     );
   }
-  page.pushOperators(endText());
+  // Compressing this stream would take most of an export's JavaScript time, to save a few percent.
+  const stream = PDFContentStream.of(page.doc.context.obj({}), [...operators, endText()], false);
+  page.node.addContentStream(page.doc.context.register(stream));
 }
 
 /** Builds a PDF with no metadata from one image a page, rendering one page at a time. */

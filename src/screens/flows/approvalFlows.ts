@@ -62,17 +62,17 @@ export function askLeakResolution(leaks: PrivateValue[]): Promise<'cover' | 'kee
   });
 }
 
-async function resolveLeaks({ stores }: FlowContext, documentId: string): Promise<boolean> {
+async function resolveLeaks({ stores }: FlowContext, documentIds: string[]): Promise<boolean> {
   const batch = stores.batch.getState();
   // Covering a misread variant of a value can bring further variants to light.
   for (
-    let leaks = batch.findLeaks(documentId);
+    let leaks = batch.findLeaks(documentIds);
     leaks.length > 0;
-    leaks = batch.findLeaks(documentId)
+    leaks = batch.findLeaks(documentIds)
   ) {
     const resolution = await askLeakResolution(leaks);
     if (!resolution) return false;
-    batch.resolveLeaks(documentId, leaks, resolution === 'cover');
+    batch.resolveLeaks(leaks, resolution === 'cover');
   }
   return true;
 }
@@ -107,6 +107,8 @@ export async function ensureApproved(
     if (!isConfirmed) return false;
   }
   for (const document of unapproved) if (!(await approveDocument(context, document))) return false;
-  for (const document of documents) if (!(await resolveLeaks(context, document.id))) return false;
-  return true;
+  return resolveLeaks(
+    context,
+    documents.map(({ id }) => id),
+  );
 }

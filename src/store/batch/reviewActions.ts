@@ -26,9 +26,9 @@ export type ReviewActions = {
   redoEdit(documentId: string): void;
   /** Covers a new always-cover value in the whole batch, also where it was shown. */
   coverListedValue(value: PrivateValue): void;
-  /** The leak check. Each hit is a detection that is not yet in the document. */
-  findLeaks(documentId: string): Detection[];
-  resolveLeaks(documentId: string, leaks: Detection[], redacted: boolean): void;
+  /** The leak check. Each hit is a detection that is not yet in its document. */
+  findLeaks(documentIds: string[]): Detection[];
+  resolveLeaks(leaks: Detection[], redacted: boolean): void;
   /** Returns `false` when the free allowance blocks it. */
   approveDocument(documentId: string): boolean;
 };
@@ -86,12 +86,22 @@ export function createReviewActions(context: BatchContext): ReviewActions {
       const { added } = findUncoveredValues(context, getPages());
       applyBatchEdit(context, createUpdateEdit([...shown, ...added], { redacted: true }));
     },
-    findLeaks(documentId) {
-      const { added } = findUncoveredValues(context, getAnalyzedPages([getDocument(documentId)]));
+    findLeaks(documentIds) {
+      const { added } = findUncoveredValues(
+        context,
+        getAnalyzedPages(documentIds.map(getDocument)),
+      );
       return added.filter((detection) => detection.redacted);
     },
-    resolveLeaks: (documentId, leaks, redacted) =>
-      recordEdit(documentId, { removed: [], added: leaks.map((leak) => ({ ...leak, redacted })) }),
+    resolveLeaks(leaks, redacted) {
+      for (const { id, pages } of context.getDocuments()) {
+        const documentLeaks = leaks.filter((leak) => pages.some((page) => page.id === leak.pageId));
+        recordEdit(id, {
+          removed: [],
+          added: documentLeaks.map((leak) => ({ ...leak, redacted })),
+        });
+      }
+    },
     approveDocument(documentId) {
       const document = getDocument(documentId);
       if (!isReviewable(document)) {
