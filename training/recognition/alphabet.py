@@ -18,5 +18,5 @@ TYPOGRAPHIC_VARIANTS = str.maketrans("\u2018\u2019\u201c\u201d\u2013\u2014☒", 
 @cache
 def encode_character(character: str) -> tuple[int, int]:
     """Return the character class and the accent class. The first is 0 outside the alphabet."""
-    base, *marks = unicodedata.normalize("NFD", character.translate(TYPOGRAPHIC_VARIANTS))
+    base, *marks = list(unicodedata.normalize("NFD", character.translate(TYPOGRAPHIC_VARIANTS)))
     return CHARACTERS.find(base) + 1, ACCENTS.find(marks[0]) + 1 if marks else 0

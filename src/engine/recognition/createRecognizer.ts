@@ -7,9 +7,10 @@ import { createGrayPageReader, type GrayPage, type GrayPageReader } from './gray
 import { verifyKnownAnswer } from './knownAnswer';
 import { buildPageText } from './layout/pageText';
 import type { ReadLine } from './lineReader';
+import { searchLines } from './lineSearch';
 import { loadRecognitionModels, type RecognitionModels } from './models';
 import { findPageRotation, rotateBox, rotateImage, toRotation } from './orientation';
-import { readPage } from './pageReader';
+import { findSidewaysRotation, readPage } from './pageReader';
 import type { Recognizer } from './recognizer';
 import { rereadDoubtfulWords } from './rereader';
 import { applyTextLayer } from './textLayer';
@@ -28,14 +29,18 @@ async function readUprightPage(
   image: SkImage,
   signal?: AbortSignal,
 ): Promise<{ page: GrayPage; lines: ReadLine[]; rotation: Rotation }> {
-  const sourcePage = await readGrayPage(image);
-  const sourceLines = await readPage(models, sourcePage, signal);
-  const rotation = findPageRotation(sourceLines);
-  if (rotation === 0) return { page: sourcePage, lines: sourceLines, rotation };
+  const search = await searchLines(models, await readGrayPage(image), signal);
+  let rotation = await findSidewaysRotation(models, search);
+  if (rotation === 0) {
+    const lines = await readPage(models, search, signal);
+    rotation = findPageRotation(lines);
+    if (rotation === 0) return { page: search.page, lines, rotation };
+  }
 
   const uprightImage = rotateImage(skia, image, toRotation(-rotation));
   const page = await readGrayPage(uprightImage).finally(() => uprightImage.dispose());
-  return { page, lines: await readPage(models, page, signal), rotation };
+  const lines = await readPage(models, await searchLines(models, page, signal), signal);
+  return { page, lines, rotation };
 }
 
 /** The models load at first use. After a failed load, the next use tries again. */

@@ -19,7 +19,7 @@ export type DecodedWord = LineWord & {
   layerText?: string;
 };
 
-const NEGLIGIBLE_PROBABILITY = 1e-7;
+export const NEGLIGIBLE_PROBABILITY = 1e-6;
 
 export function getFrameIndex(frames: Frames, offset: number): number {
   const index = Math.round((offset - frames.start) / frames.step);

@@ -2,6 +2,7 @@ import { decodeImage } from '../imaging/pageImage';
 import type { SkiaApi } from '../runtime/skia';
 import { scoreText } from './ctc';
 import type { GrayPageReader } from './grayPage';
+import { searchLines } from './lineSearch';
 import type { RecognitionModels } from './models';
 import { readPage } from './pageReader';
 import { rereadRange } from './rereader';
@@ -21,7 +22,7 @@ export async function verifyKnownAnswer(
   const bytes = Uint8Array.from(atob(KNOWN_IMAGE_BASE64), (byte) => byte.charCodeAt(0));
   const image = decodeImage(skia, bytes);
   const page = await readGrayPage(image).finally(() => image.dispose());
-  for (const { line, frames } of await readPage(models, page)) {
+  for (const { line, frames } of await readPage(models, await searchLines(models, page))) {
     const range = { start: frames.start, end: line.length - frames.start };
     const readings = [frames, await rereadRange(models, page, line, range)];
     if (readings.every((reading) => scoreText(reading, range, KNOWN_TEXT) > MIN_PROBABILITY))

@@ -7,6 +7,9 @@ import { getWeightedQuantile } from './statistics';
 import { getLineCenter, hasSimilarAngle, type TextLine } from './textLine';
 import { detectAroundLines } from './windowDetector';
 
+/** `scale` is the size, relative to `page`, at which the detector found `lines`. */
+export type LineSearch = { page: GrayPage; scale: number; lines: TextLine[] };
+
 /** A Letter page at 150 dpi. */
 const PREFERRED_PIXELS = 2_100_000;
 const MAX_PIXELS = 13_000_000;
@@ -34,34 +37,43 @@ async function detectInkedLines(
   return lines;
 }
 
-/**
- * `alternatives` come from further passes over text that is very large, very small or at an angle.
- * They may overlap what the first pass found of the same text in `lines`.
- */
+/** Searches the whole page at the scale that suits most of its text. */
 export async function searchLines(
   models: RecognitionModels,
   page: GrayPage,
   signal?: AbortSignal,
-): Promise<{ lines: TextLine[]; alternatives: TextLine[] }> {
+): Promise<LineSearch> {
   const getScale = (pixelCount: number): number =>
     Math.sqrt(pixelCount / (page.width * page.height));
-  let scale = clampValue(getScale(PREFERRED_PIXELS), MIN_SCALE, MAX_SCALE);
-  let lines = await detectInkedLines(models, page, scale, signal);
-  const getCapHeight = (line: TextLine): number => getLineCenter(line).capHeight * scale;
-
+  const scale = clampValue(getScale(PREFERRED_PIXELS), MIN_SCALE, MAX_SCALE);
+  const lines = await detectInkedLines(models, page, scale, signal);
   const smallCapHeight = getWeightedQuantile(
-    lines.map((line) => ({ value: getCapHeight(line), weight: line.length })),
+    lines.map((line) => ({ value: getLineCenter(line).capHeight, weight: line.length })),
     MAX_SMALL_TEXT_SHARE,
   );
-  if (lines.length > 0 && smallCapHeight < MIN_CAP_HEIGHT) {
-    scale = Math.min((scale * PREFERRED_CAP_HEIGHT) / smallCapHeight, getScale(MAX_PIXELS));
-    lines = await detectInkedLines(models, page, scale, signal);
-  }
+  if (lines.length === 0 || smallCapHeight * scale >= MIN_CAP_HEIGHT) return { page, scale, lines };
 
+  const largerScale = Math.min(PREFERRED_CAP_HEIGHT / smallCapHeight, getScale(MAX_PIXELS));
+  return {
+    page,
+    scale: largerScale,
+    lines: await detectInkedLines(models, page, largerScale, signal),
+  };
+}
+
+/**
+ * Searches again for text that is very large, very small or at an angle. The results may overlap
+ * what the first search found of the same text.
+ */
+export async function searchAlternatives(
+  models: RecognitionModels,
+  { page, scale, lines }: LineSearch,
+): Promise<TextLine[]> {
+  const getCapHeight = (line: TextLine): number => getLineCenter(line).capHeight * scale;
   const isHard = (line: TextLine): boolean =>
     getCapHeight(line) < MIN_CAP_HEIGHT || !hasSimilarAngle(line, 0);
   const windowLines = await detectAroundLines(models, page, lines.filter(isHard));
   const coarseLines = await detectLines(models, page, scale / LARGE_TEXT_REDUCTION);
   const largeLines = coarseLines.filter((line) => getCapHeight(line) > MAX_CAP_HEIGHT);
-  return { lines, alternatives: [...windowLines.filter(isHard), ...largeLines] };
+  return [...windowLines.filter(isHard), ...largeLines];
 }

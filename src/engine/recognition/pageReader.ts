@@ -1,8 +1,9 @@
+import type { Rotation } from '../../types/geometry';
 import type { GrayPage } from './grayPage';
 import { type ReadLine, readLines } from './lineReader';
-import { searchLines } from './lineSearch';
+import { type LineSearch, searchAlternatives } from './lineSearch';
 import type { RecognitionModels } from './models';
-import { countReliableCharacters, getLineRotation } from './orientation';
+import { countReliableCharacters, findPageRotation, getLineRotation } from './orientation';
 import { sumValues } from './statistics';
 import {
   getLineAngle,
@@ -14,6 +15,8 @@ import {
   type TextLine,
 } from './textLine';
 
+const MIN_SIDEWAYS_SHARE = 0.8;
+const SAMPLED_LINE_COUNT = 6;
 const MIN_UPSIDE_DOWN_SHARE = 0.3;
 const MIN_REVERSED_CONFIDENCE = 0.75;
 const MIN_LEGIBLE_CHARACTER_COUNT = 1.5;
@@ -90,13 +93,29 @@ function mergeAlternative(lines: ReadLine[], alternative: ReadLine): ReadLine[] 
   return [...lines.filter((other) => !fragments.has(other)), alternative];
 }
 
-/** Finds and reads every line of `page`, at any size and angle. */
+/** Returns 0 unless most text is vertical. Then it reads a few lines to find their direction. */
+export async function findSidewaysRotation(
+  models: RecognitionModels,
+  { page, lines }: LineSearch,
+): Promise<Rotation> {
+  const verticalLines = lines.filter((line) => hasSimilarAngle(line, Math.PI / 2));
+  const getLength = ({ length }: TextLine): number => length;
+  if (sumValues(verticalLines, getLength) <= MIN_SIDEWAYS_SHARE * sumValues(lines, getLength))
+    return 0;
+  const samples = verticalLines
+    .sort((first, second) => second.length - first.length)
+    .slice(0, SAMPLED_LINE_COUNT);
+  return findPageRotation(await readInBestDirection(models, page, samples));
+}
+
+/** Reads every line of a page, at any size and angle. */
 export async function readPage(
   models: RecognitionModels,
-  page: GrayPage,
+  search: LineSearch,
   signal?: AbortSignal,
 ): Promise<ReadLine[]> {
-  const { lines, alternatives } = await searchLines(models, page, signal);
+  const { page, lines } = search;
+  const alternatives = await searchAlternatives(models, search);
   const results = await readInBestDirection(models, page, [...lines, ...alternatives], signal);
   return results
     .slice(lines.length)

@@ -1,6 +1,6 @@
 import type { Tensor } from '../runtime/inference';
 import { BLANK_CLASS, CLASS_COUNT } from './alphabet';
-import { type DecodedWord, type Frames } from './ctc';
+import { type DecodedWord, type Frames, NEGLIGIBLE_PROBABILITY } from './ctc';
 import type { GrayPage } from './grayPage';
 import { cropStrip, type StripFormat } from './lineCropper';
 import { LINE_MARGIN, type ReadLine } from './lineReader';
@@ -35,13 +35,16 @@ export async function rereadRange(
   const { darkStrip } = await cropStrip(models, page, [crop], STRIP_FORMAT);
   const outputs = await models.rereader.run({ x: repeatChannels(darkStrip) });
   const [{ data, dims }] = Object.values(outputs);
+  const sourceClassCount = dims[2];
 
   const probabilities = new Float32Array(frameCount * CLASS_COUNT);
   const bestClasses = new Int32Array(frameCount).fill(BLANK_CLASS);
   for (const [sourceClass, targetClass] of models.rereaderClasses) {
     for (let frame = 0; frame < frameCount; frame++) {
+      const probability = data[frame * sourceClassCount + sourceClass];
+      if (probability < NEGLIGIBLE_PROBABILITY) continue;
       const row = frame * CLASS_COUNT;
-      probabilities[row + targetClass] += data[frame * dims[2] + sourceClass];
+      probabilities[row + targetClass] += probability;
       const isBest = probabilities[row + targetClass] > probabilities[row + bestClasses[frame]];
       if (isBest) bestClasses[frame] = targetClass;
     }

@@ -6,7 +6,10 @@ import { rotateBox, toRotation } from './orientation';
 
 /** Distances in heights of the word. */
 const SIDE_PADDING = 0.16;
-const VERTICAL_PADDING = 0.02;
+const VERTICAL_PADDING = 0.06;
+/** A barely legible word is often handwritten, with strokes far above and below its line. */
+const ILLEGIBLE_VERTICAL_PADDING = 0.18;
+const MIN_LEGIBLE_CONFIDENCE = 0.6;
 const MAX_BRIDGED_GAP = 1.6;
 /** On a skewed line, a box around many words would reach into the lines above and below. */
 const MAX_MERGED_HEIGHT = 1.15;
@@ -47,7 +50,9 @@ function getWordPiece(page: PageText, word: Word, span: TextSpan): Piece {
   const end = Math.max(...estimatePrefixShares(text, span.charEnd - word.charStart));
   const unit = (w * layoutHeight) / layoutWidth;
   const part = { x: x + w * start, y, w: w * (end - start), h };
-  return { box: padBox(part, SIDE_PADDING * unit, VERTICAL_PADDING * h), unit };
+  const padding =
+    word.confidence < MIN_LEGIBLE_CONFIDENCE ? ILLEGIBLE_VERTICAL_PADDING : VERTICAL_PADDING;
+  return { box: padBox(part, SIDE_PADDING * unit, padding * h), unit };
 }
 
 function padBox({ x, y, w, h }: Box, paddingX: number, paddingY: number): Box {

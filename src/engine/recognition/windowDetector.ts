@@ -19,7 +19,7 @@ const WINDOW_MARGIN = 24;
 const MIN_SEED_LENGTH = 2;
 /** In a window's pixels. */
 const WINDOW_CAP_HEIGHT = 12;
-const MAX_WINDOW_COUNT = 16;
+const MAX_WINDOW_COUNT = 48;
 
 /** Returns the center line of a window around `seed`. */
 function createWindowAxis(seed: TextLine): TextLine {

@@ -24,16 +24,17 @@ function removeAccents(text: string): string {
   return text.normalize('NFD').replace(/\p{M}/gu, '');
 }
 
-/** Returns the most probable of `texts` and its share. The first wins over its unaccented form. */
+/** Returns the most probable of `texts` and its share. Of equal letters, the first accents count. */
 function chooseText(
   texts: string[],
   getLikelihood: (text: string) => number,
 ): { text: string; share: number } {
-  const candidates = [...new Set(texts.map(removeAccents))];
-  const scores = candidates.map((text) => getLikelihood(text) * getTextPrior(text));
+  const plainTexts = texts.map(removeAccents);
+  const candidates = texts.filter((_, index) => plainTexts.indexOf(plainTexts[index]) === index);
+  const scores = candidates.map((text) => getLikelihood(text) * getTextPrior(removeAccents(text)));
   const best = scores.indexOf(Math.max(...scores));
   const share = scores[best] / (sumValues(scores, (score) => score) || 1);
-  return { text: best === 0 ? texts[0] : candidates[best], share };
+  return { text: candidates[best], share };
 }
 
 /** A known word is more often right than the pixels alone suggest. */
