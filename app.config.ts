@@ -68,6 +68,7 @@ const config: ExpoConfig = {
         dark: { backgroundColor: '#0f0f11' },
       },
     ],
+    'react-native-quick-crypto',
     './plugins/withPrivateStorage.js',
   ],
 };
