@@ -12,7 +12,7 @@ export async function createNodeEngine(): Promise<NodeEngine> {
   const runtime = {
     skia,
     inference: nodeInference,
-    pdfRasterizer: createNodePdfRasterizer(skia),
+    pdfRasterizer: createNodePdfRasterizer(),
     readFontFile: readNodeFontFile,
   };
   return { ...runtime, ...createEngine(runtime) };

@@ -72,7 +72,7 @@ def export_weight_free_graphs(directory: Path) -> None:
     edge_inputs = {"pixels": pixels, "sides": (torch.rand(4, 3, 2), [])}
     face_inputs = {"pixels": pixels, "weights": (load_weight_file(), [])}
     export_graph(PaperColorGraph(), paper_inputs, ["paper"], directory / "paper-color.onnx")
-    export_graph(EdgeFitGraph(), edge_inputs, ["offsets"], directory / "edge-fit.onnx")
+    export_graph(EdgeFitGraph(), edge_inputs, ["offsets", "evenness"], directory / "edge-fit.onnx")
     export_graph(SharpnessGraph(), {"pixels": pixels}, ["ratios"], directory / "sharpness.onnx")
     export_graph(FaceGraph(), face_inputs, ["faces"], directory / "face-detector.onnx")
 

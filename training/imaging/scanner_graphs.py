@@ -68,9 +68,10 @@ class PaperColorGraph(nn.Module):
 
 
 class EdgeFitGraph(nn.Module):
-    def forward(self, pixels: Tensor, sides: Tensor) -> Tensor:
+    def forward(self, pixels: Tensor, sides: Tensor) -> tuple[Tensor, Tensor]:
         """Return, for each side, the offsets from -1 to 1 of the two ends of its strongest edge.
 
+        Also return how evenly the edges run in the frame: 1 for a page's outline, less for text.
         `sides` is [4, 3, 2]: a start, an end and the largest offset, from -1 to 1 in the image.
         """
         column_count = EDGE_SEGMENT_COUNT * EDGE_SEGMENT_LENGTH
@@ -96,7 +97,18 @@ class EdgeFitGraph(nn.Module):
         contrasts = functional.avg_pool2d(line_steps, (1, EDGE_SEGMENT_LENGTH)).abs().mean(1)
         # The root favors an edge that runs the whole side over a stronger, partial one.
         scores = (contrasts + 0.002).sqrt().mean(2) * (1 - 0.3 * candidates.square().mean(2))
-        return candidates[0][scores.argmax(1)]
+        best = scores.argmax(1)
+
+        best_lines = lines[0][best][:, None]
+        best_steps = functional.grid_sample(steps, best_lines, align_corners=True)
+        segments = best_steps.reshape(4, 3, EDGE_SEGMENT_COUNT, EDGE_SEGMENT_LENGTH)
+        evenness = segments.mean(3).square().sum(1) / (segments.square().mean(3).sum(1) + 2e-5)
+        is_in_frame = is_inside.reshape(4, EDGE_OFFSET_COUNT + 2, EDGE_SEGMENT_COUNT, -1).amin(
+            (1, 3)
+        )
+        return candidates[0][best], (evenness * is_in_frame).sum()[None] / (
+            is_in_frame.sum() + 1e-3
+        )
 
 
 def measure_differences(gray: Tensor, direction: tuple[int, int], start: int, end: int) -> Tensor:
@@ -121,6 +133,7 @@ class SharpnessGraph(nn.Module):
         contrast = torch.maximum(
             *(measure_differences(gray, axis, -3, 3) for axis in directions[:2])
         )
-        weights = steps * (contrast - MIN_EDGE_CONTRAST).clamp(0, 0.3) ** 2
+        is_opaque = functional.max_pool2d(255 - pixels[None, None, :, :, 3].float(), 23, 16) == 0
+        weights = steps * is_opaque * (contrast - MIN_EDGE_CONTRAST).clamp(0, 0.3) ** 2
         step_sums, contrast_sums = ((plane * weights).sum((1, 2, 3)) for plane in (steps, contrast))
         return (step_sums + 1e-5) / (contrast_sums + 1e-5)

@@ -1,50 +1,27 @@
-import type { SkImage, SkPaint, SkShader, TileMode } from '@shopify/react-native-skia';
-import type { Quad, Size } from '../../types/geometry';
+import type { BlendMode, SkCanvas, SkImage } from '@shopify/react-native-skia';
+import type { Size } from '../../types/geometry';
 import type { SkiaApi } from '../runtime/skia';
-import type { TrackResource } from './disposal';
-import { getRectifyingHomography, scaleQuad } from './perspective';
-import { getImageSize, LINEAR_FILTER, NO_MIPMAP } from './resampling';
-import { FULL_FRAME } from './scanner';
+import { LINEAR_FILTER, NO_MIPMAP } from './resampling';
 
-const CLAMP_TILING: TileMode.Clamp = 0;
-const DECAL_TILING: TileMode.Decal = 3;
+const COLOR_DODGE: BlendMode.ColorDodge = 18;
+const COLOR_BURN: BlendMode.ColorBurn = 19;
+/** Burning with this gray makes every tone 1.3 times as dark. */
+const CONTRAST_GRAY = '#c4c4c4';
 
 /**
- * Divides the photo by the paper's color, with a margin that turns the paper's grain white. The
- * curve then deepens light tones, such as thermal print. What lies outside the photo is white.
+ * Whitens the page of `size` on `canvas`. Dodging with `paperNegative` divides the page by the
+ * paper's color, which removes shadows. Burning then deepens light tones, such as thermal print.
  */
-const FILTER_SOURCE = `
-uniform shader photo;
-uniform shader paper;
-
-half4 main(float2 point) {
-  half4 color = photo.eval(point);
-  half3 tone = saturate(color.rgb / (0.96 * paper.eval(point).rgb) + 1 - color.a);
-  return half4(tone * (0.55 + 0.45 * tone), 1);
-}`;
-
-type FilterInput = { photo: SkImage; corners: Quad; paper: SkImage; size: Size };
-
-/** Returns a paint that fills `size` with the rectified page, white and free of shadows. */
-export function createDocumentPaint(
+export function applyDocumentFilter(
   skia: SkiaApi,
-  track: TrackResource,
-  { photo, corners, paper, size }: FilterInput,
-): SkPaint {
-  function createShader(image: SkImage, quad: Quad, tiling: TileMode): SkShader {
-    const homography = getRectifyingHomography(scaleQuad(quad, getImageSize(image)), size);
-    // Native Skia keeps a dangling pointer when this matrix is a plain array.
-    const matrix = track(skia.Matrix(homography));
-    return track(image.makeShaderOptions(tiling, tiling, LINEAR_FILTER, NO_MIPMAP, matrix));
-  }
-
-  const effect = skia.RuntimeEffect.Make(FILTER_SOURCE);
-  if (!effect) throw new Error('Skia cannot compile FILTER_SOURCE');
-  const children = [
-    createShader(photo, corners, DECAL_TILING),
-    createShader(paper, FULL_FRAME, CLAMP_TILING),
-  ];
-  const paint = track(skia.Paint());
-  paint.setShader(track(track(effect).makeShaderWithChildren([], children)));
-  return paint;
+  canvas: SkCanvas,
+  paperNegative: SkImage,
+  size: Size,
+): void {
+  const paint = skia.Paint();
+  paint.setBlendMode(COLOR_DODGE);
+  canvas.scale(size.width / paperNegative.width(), size.height / paperNegative.height());
+  canvas.drawImageOptions(paperNegative, 0, 0, LINEAR_FILTER, NO_MIPMAP, paint);
+  canvas.drawColor(skia.Color(CONTRAST_GRAY), COLOR_BURN);
+  paint.dispose();
 }

@@ -3,15 +3,16 @@ import { getStoredSize } from '../import/pageSize';
 import { isConvexQuad } from '../redaction/boxGeometry';
 import { yieldToEventLoop } from '../runtime/scheduling';
 import { withDisposalScope } from './disposal';
-import { createDocumentPaint } from './documentFilter';
+import { applyDocumentFilter } from './documentFilter';
 import type { ImagingRuntime } from './imagingRuntime';
 import { withDecodedImage } from './jpegRendering';
-import { drawImage, encodeJpeg } from './pageImage';
+import { encodeJpeg } from './pageImage';
 import { createPaperColorEstimator } from './paperColor';
 import { estimatePaperSize } from './paperSize';
 import { getRectifiedSize } from './perspective';
 import { drawRectified, getImageSize, limitSize, resizeImage, scaleSize } from './resampling';
 import type { Scanner } from './scanner';
+import { drawImageInStrips } from './stripDrawing';
 
 function swapSides({ width, height }: Size): Size {
   return { width: height, height: width };
@@ -36,18 +37,17 @@ export function createPageRenderer(runtime: ImagingRuntime): Scanner['renderPage
 
       const paper = filter === 'document' ? track(await estimatePaperColor(photo, corners)) : null;
       const rotatedSize = rotation % 180 === 0 ? size : swapSides(size);
-      const page = drawImage(skia, rotatedSize, (canvas) => {
+      const page = await drawImageInStrips(skia, rotatedSize, (canvas) => {
         canvas.clear(skia.Color('white'));
         canvas.translate(rotatedSize.width / 2, rotatedSize.height / 2);
         canvas.rotate(rotation, 0, 0);
         canvas.translate(-size.width / 2, -size.height / 2);
-        if (!paper) return drawRectified(canvas, photo, corners, size);
-        canvas.drawPaint(createDocumentPaint(skia, track, { photo, corners, paper, size }));
+        canvas.save();
+        drawRectified(canvas, photo, corners, size);
+        canvas.restore();
+        if (paper) applyDocumentFilter(skia, canvas, paper, size);
       });
-      track(page);
-      await yieldToEventLoop();
-
-      const bytes = encodeJpeg(page);
+      const bytes = encodeJpeg(track(page));
       return { bytes, ...rotatedSize, ...estimatePaperSize(rotatedSize), textLayer: [] };
     });
 }

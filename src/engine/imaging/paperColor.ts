@@ -6,7 +6,7 @@ import { createImageFromPixels } from './pageImage';
 import { drawRectified, renderPixelTensor } from './resampling';
 import { renderTestPattern } from './testPattern';
 
-/** Returns a small image of the blank page in the photo's light. The caller disposes of it. */
+/** Returns a small negative of the blank page in the photo's light. The caller disposes of it. */
 export type PaperColorEstimator = (photo: SkImage, corners: Quad) => Promise<SkImage>;
 
 const INPUT_SIZE = { width: 768, height: 768 };
@@ -18,8 +18,8 @@ export function createPaperColorEstimator({
   const loadModel = createModelLoader(inference, 'paper-color.onnx', async (session) => {
     const pixels = renderTestPattern(skia, INPUT_SIZE, { inner: '#202020', outer: '#c8c8c8' });
     const { data, dims } = (await session.run({ pixels })).paper;
-    const centerLevel = data[(data.length + dims[1] * 4) / 2];
-    return centerLevel > 180 && centerLevel <= 200;
+    const centerLevel = 255 - data[(data.length + dims[1] * 4) / 2];
+    return centerLevel > 170 && centerLevel < 200;
   });
 
   return async (photo, corners) => {
