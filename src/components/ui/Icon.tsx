@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { LucideIcon } from '../../theme/icons';
 import { type ColorName, type Tone, TONES } from '../../theme/palette';
@@ -6,13 +6,13 @@ import { usePalette } from '../../theme/usePalette';
 
 type IconProps = { icon: LucideIcon; color?: ColorName; size?: number };
 
-export function Icon({ icon: Glyph, color = 'text', size = 20 }: IconProps): ReactElement {
+export const Icon = memo(function Icon({ icon: Glyph, color = 'text', size = 20 }: IconProps) {
   return (
     <View aria-hidden>
       <Glyph color={usePalette()[color]} size={size} />
     </View>
   );
-}
+});
 
 type IconTileProps = { icon: LucideIcon; tone?: Tone; size?: number };
 

@@ -22,7 +22,7 @@ export const batch = {
     failed: 'Failed',
     canceled: 'Canceled',
   },
-  saved: 'Approved and saved',
+  saved: 'Saved',
   waiting: 'Waiting',
   readingPage: 'Reading page {number} of {count}',
   failedHint: 'A page couldn’t be read, so this document can’t be sent or exported yet.',
