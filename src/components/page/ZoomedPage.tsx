@@ -11,7 +11,7 @@ import type { AsyncValue } from '../ui/useAsyncValue';
 import type { PageZoom } from './usePageZoom';
 
 /** The page is laid out this wide and scaled down, since iOS decodes an image at its layout size. */
-export const PAGE_LAYOUT_WIDTH = 1000;
+const PAGE_LAYOUT_WIDTH = 1000;
 
 export function PageLoadFailure(): ReactElement {
   return (

@@ -10,7 +10,7 @@ export type TypeGroup = { type: DetectionType; values: ValueGroup[] };
 const keysByDetection = new WeakMap<Detection, string>();
 
 /** Equal values share a key. Regions have no value, and share one by their subtype. */
-export function getValueKey(detection: Detection): string {
+function getValueKey(detection: Detection): string {
   let key = keysByDetection.get(detection);
   if (key === undefined) {
     key = isRegion(detection) ? `region:${detection.subtype}` : `text:${normalizeValue(detection)}`;

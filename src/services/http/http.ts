@@ -58,7 +58,7 @@ export async function fetchJson(
 }
 
 /** Drops the cause, whose message can quote a header that holds a key. */
-export function throwNetworkError(): never {
+function throwNetworkError(): never {
   throw new RequestError('network');
 }
 

@@ -8,7 +8,7 @@ const FILES_DIRECTORY = 'files';
 /** Holds directories that are being written or deleted. Nothing in it counts as saved. */
 const INCOMPLETE_DIRECTORY = 'incomplete';
 
-export function getSavedFileDirectory(id: string): string {
+function getSavedFileDirectory(id: string): string {
   return `${FILES_DIRECTORY}/${id}`;
 }
 
