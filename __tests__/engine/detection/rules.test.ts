@@ -59,6 +59,8 @@ describeDetector(
     'jo.park@example, org',
     'jo.park(@example.org',
     'jo.park©gmail.com',
+    'jo (at) example.org',
+    'jo dot park at example dot org',
   ],
   ['2 @ 4.50', 'Sign in at www.gmail.com or at outlook.com'],
 );

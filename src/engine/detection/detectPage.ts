@@ -76,10 +76,8 @@ export async function detectPage(
   const specialistFields = (await specialist?.findFields(layout, signal)) ?? [];
   if (signal?.aborted) throw new CanceledError();
 
-  const { taxForm, regions, fieldValues, isPrinted } = analyzeTaxForm(layout);
-  const ranked = findCandidates(layout, { entities, specialistFields, fieldValues }).filter(
-    (candidate) => !isPrinted(candidate),
-  );
+  const { taxForm, regions, ...formText } = analyzeTaxForm(layout);
+  const ranked = findCandidates(layout, [...specialistFields, ...entities], formText);
   const candidates = propagateCandidates(layout.text, resolveOverlaps(layout.text, ranked));
   const findings = candidates.map((candidate) => createFinding(page, layout, candidate));
   for (const line of regions.flatMap((region) => getCombLine(region) ?? [])) {

@@ -12,12 +12,10 @@ import { detectOnlineIdentifiers } from './rules/onlineIdentifier';
 import { detectPhones } from './rules/phone';
 import { detectBareSsns, detectSsns } from './rules/ssn';
 import { detectUnlabelledNumbers } from './rules/unlabelledNumber';
+import type { TaxFormAnalysis } from './taxForms/analyzeTaxForm';
 import type { PageLayout } from './text/layout';
 import { findNumberRuns } from './text/numberRuns';
 import { findSpanIndex } from './text/spans';
-
-/** What the entity model, the specialist and a tax form's identity fields gave. */
-type OtherCandidates = Record<'entities' | 'specialistFields' | 'fieldValues', Candidate[]>;
 
 /** "Account 002 799 6742" has a phone number's shape, but its label knows better. */
 function applyLabel(layout: PageLayout, findLabel: LabelFinder, candidate: Candidate): Candidate {
@@ -46,7 +44,8 @@ function createLabelPreference(ruleCandidates: Candidate[]): (candidate: Candida
  */
 export function findCandidates(
   layout: PageLayout,
-  { entities, specialistFields, fieldValues }: OtherCandidates,
+  modelCandidates: Candidate[],
+  { fieldValues, isPrinted }: Pick<TaxFormAnalysis, 'fieldValues' | 'isPrinted'>,
 ): Candidate[] {
   const { text } = layout;
   const findLabel = createLabelFinder(layout);
@@ -65,16 +64,16 @@ export function findCandidates(
 
   const labelled = detectLabelledNumbers(layout, runs);
 
-  const modelled = [...specialistFields, ...entities].map(
-    createLabelPreference([...shaped, ...labelled]),
-  );
+  const modelled = modelCandidates
+    .filter((candidate) => !isPrinted(candidate))
+    .map(createLabelPreference([...shaped, ...labelled]));
   const addresses = [...detectAddresses(layout), ...modelled.filter((c) => c.type === 'address')];
   const names = modelled.filter((candidate) => candidate.type === 'name');
   return [
     ...fieldValues.filter(({ type, subtype }) => type === 'ssn' || subtype === 'tax_id'),
     ...shaped.filter(({ type }) => type === 'ssn' || type === 'email'),
     ...modelled.filter(({ type }) => type !== 'name' && type !== 'address'),
-    ...shaped,
+    ...shaped.filter((candidate) => !isPrinted(candidate)),
     ...joinCandidates(text, addresses, /^(?:[.,]{0,2} ?|,?\n)$/),
     ...labelled,
     ...detectBareSsns(layout),

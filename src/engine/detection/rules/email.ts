@@ -17,6 +17,10 @@ const DOMAIN = new RegExp(
 const PROVIDER_ADDRESS =
   /\b(?!www\.)[a-z][\w.+-]{2,40} ?(?:[©®&]|[([]at?[)\]])? ?(?<![\w.] |\.)(?:gmail|yahoo|hotmail|outlook|icloud|aol)\.com\b/gi;
 
+const SPELLED_ADDRESS =
+  /\b[\w.+-]{1,40}(?: ?[([]at[)\]] ?[\w.-]{1,40}(?:\.| ?[([]dot[)\]] ?| dot )|(?: dot \w{1,20})? at [\w-]{1,40} dot )[a-z]{2,6}\b/gi;
+const EMAIL = { type: 'email' } as const;
+
 function findLocalPartStart(text: string, atIndex: number): number {
   const limit = Math.max(0, atIndex - MAX_LOCAL_PART_LENGTH);
   let start = /\s/.test(text.charAt(atIndex - 1)) ? atIndex - 1 : atIndex;
@@ -35,9 +39,10 @@ export function detectEmails({ text }: PageLayout): Candidate[] {
     if (!domain) continue;
     const charStart = findLocalPartStart(text, atIndex);
     if (charStart === atIndex) continue;
-    emails.push({ type: 'email', charStart, charEnd: atIndex + 1 + domain[0].length });
+    emails.push({ ...EMAIL, charStart, charEnd: atIndex + 1 + domain[0].length });
   }
-  return /\.com/i.test(text)
-    ? [...emails, ...matchCandidates(text, PROVIDER_ADDRESS, { type: 'email' })]
-    : emails;
+  // These patterns are tried at every word, so a quick search comes first.
+  if (/\.com/i.test(text)) emails.push(...matchCandidates(text, PROVIDER_ADDRESS, EMAIL));
+  if (/at[)\]]| dot /i.test(text)) emails.push(...matchCandidates(text, SPELLED_ADDRESS, EMAIL));
+  return emails;
 }

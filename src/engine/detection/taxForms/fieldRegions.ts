@@ -27,6 +27,11 @@ function isPrinted({ role }: FormItem): boolean {
   return role === 'label' || role === 'printed';
 }
 
+/** Whether `item` runs up or down the page, as a note in the margin does. */
+function isTurned({ text, box }: FormItem): boolean {
+  return text.length > 4 && box.h > box.w;
+}
+
 /** Widens the label by what is printed just before it, such as "c" or "Employee's". */
 function findLeftEdge(label: FormItem, line: FormItem[]): number {
   const prefix = line.find(
@@ -104,7 +109,8 @@ export function findFieldRegions(items: FormItems): FieldRegion[] {
     if (Math.min(box.w, box.h) < MIN_SIZE) return [];
     const inside = items
       .findInBand(box.y, box.y + box.h)
-      .filter((item) => !isPrinted(item) && item.box.x + item.box.w > box.x + MARGIN)
+      .filter((item) => !isPrinted(item) && !isTurned(item))
+      .filter((item) => item.box.x + item.box.w > box.x + MARGIN)
       .filter((item) => item.box.x + Math.min(item.box.w / 2, MAX_LABEL_INDENT) < box.x + box.w)
       .sort((first, second) => first.charStart - second.charStart);
     return { field: label.field, label, box, items: inside };

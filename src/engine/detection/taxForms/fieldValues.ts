@@ -9,6 +9,7 @@ import { type FieldRegion, isNumberField } from './fieldRegions';
 import { FIELD_KINDS } from './formDefinitions';
 
 const MIN_DIGIT_COUNT = 3;
+const NEXT_COLUMN_WORD = / ?[A-Z][a-z]{2,}$/;
 const WHOLE_TAX_ID = /\S{3}[- ]\S\S[- ]\d{4}|\d\d-\d{7}/;
 /** In line heights. */
 const MAX_COMB_HEIGHT = 2.6;
@@ -38,10 +39,10 @@ export function getFieldValues({ text, amounts }: PageLayout, region: FieldRegio
       /[\p{L}\d]/u.test(item.text) && !(item.role === 'amount' && overlapsAny(amounts, item)),
   );
   if (isNumberField(field)) {
-    const parts = items.map(({ charStart, charEnd }) => ({
+    const parts = items.map((item) => ({
       ...FIELD_KINDS[field.kind],
-      charStart,
-      charEnd,
+      charStart: item.charStart,
+      charEnd: item.charStart + item.text.replace(NEXT_COLUMN_WORD, '').length,
     }));
     return joinCandidates(text, parts, /^[^\p{L}\d\n]*$/u).filter(
       (value) => countDigits(getSpanText(text, value)) >= MIN_DIGIT_COUNT,

@@ -13,7 +13,7 @@ const FORM_WORDS = createWordSet(`
   for recipient payer federal wage statement and see note caution the fatca filer box dept corp use
   only total interest medical street suite city foreign country simple complex trust initial final
   return ptin caf fax telephone agi ero efin pin practitioner method qjv remics iras requester your
-  list`);
+  list apt`);
 const HEADING_OR_FOOTER =
   /^\(?(?:Fo[rm]{1,2}m? (?:\d{3}|W-?\d)|Rev\. |Cat\. No|Part [IVl]{1,3}\b|For (?:Privacy|Paperwork|Disclosure)\b)/;
 const BOX_OR_FORM_NUMBER = /^(?:\d\d?[a-z]?|10[469]\d|1120|\p{L})$/u;
@@ -29,7 +29,7 @@ export function isPrintedText(text: string): boolean {
   if (HEADING_OR_FOOTER.test(text)) return true;
   const words = text.match(/\p{L}{2,}/gu) ?? [];
   const hasLowerCaseWord = words.some(isCommonWord);
-  const isAddressLine = /^(?:\d{2,} |Suite \d)/i.test(text) && !hasLowerCaseWord;
+  const isAddressLine = /^(?:\d{2,} |(?:Suite|Apt\.?) #?\d)/i.test(text) && !hasLowerCaseWord;
   const minimumShare = hasLowerCaseWord ? 0.45 : 0.7;
   return !isAddressLine && words.filter(isFormWord).length > words.length * minimumShare;
 }
