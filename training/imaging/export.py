@@ -21,7 +21,7 @@ from imaging.scanner_graphs import (
 from recognition.alphabet import REPOSITORY_ROOT
 from recognition.export import export_graph
 
-MIN_GRAPHIC_PROBABILITY = 0.4
+MIN_GRAPHIC_PROBABILITY = 0.3
 
 
 def find_run_edges(scores: Tensor, threshold: float) -> Tensor:

@@ -4,6 +4,7 @@ import type { PageImage } from '../../types/page';
 import { detectPage } from '../detection/detectPage';
 import type { EntityModel } from '../detection/entityModel';
 import type { Specialist } from '../detection/specialist';
+import type { GraphicsDetector } from '../graphics/graphicsDetector';
 import { decodeImage } from '../imaging/pageImage';
 import type { Recognizer } from '../recognition/recognizer';
 import type { SkiaApi } from '../runtime/skia';
@@ -11,13 +12,14 @@ import type { SkiaApi } from '../runtime/skia';
 export type PageAnalyzers = {
   skia: SkiaApi;
   recognizer: Recognizer;
+  graphicsDetector: GraphicsDetector;
   entityModel: EntityModel;
   specialist?: Specialist;
 };
 
 /** Reads one page and finds its private values. All of them start covered. */
 export async function analyzePage(
-  { skia, recognizer, entityModel, specialist }: PageAnalyzers,
+  { skia, recognizer, graphicsDetector, entityModel, specialist }: PageAnalyzers,
   pageId: string,
   { bytes, textLayer, ...geometry }: PageImage,
   signal?: AbortSignal,
@@ -25,12 +27,14 @@ export async function analyzePage(
   const image = decodeImage(skia, bytes);
   try {
     const pageText = await recognizer.recognize(image, textLayer, signal);
+    const graphics = await graphicsDetector.detect(image, pageText, signal);
     const { findings, taxForm } = await detectPage(
       pageText,
       { entityModel, specialist },
-      { signal },
+      { signal, hasInk: graphics.hasUnreadInk },
     );
-    const detections = findings.map((finding, index): Detection => ({
+    const regions = graphics.listFindings(findings.flatMap(({ boxes }) => boxes));
+    const detections = [...findings, ...regions].map((finding, index): Detection => ({
       ...finding,
       id: `${pageId}:${index}`,
       pageId,

@@ -1,0 +1,45 @@
+import type { Box } from '../../types/geometry';
+import type { Word } from '../../types/page';
+import type { Run } from '../recognition/bands';
+import { mergeOverlappingBoxes, scaleBox } from './boxOperations';
+import {
+  countCells,
+  eraseBoxes,
+  findRegions,
+  getBoxRuns,
+  getMeanProbability,
+  getRegionBox,
+  type Segmentation,
+} from './segmentation';
+
+const DETAIL_LIMITS = { minCellCount: 10, minProbability: 0.4 };
+const OVERVIEW_LIMITS = { minCellCount: 30, minProbability: 0.7 };
+/** Heavy or smudged print resembles a code, so a region in which words were read needs more. */
+const MIN_PROBABILITY_OVER_WORDS = 0.8;
+const MIN_WORD_LENGTH = 3;
+/** From afar, so does dense text. */
+const MAX_PRINT_SHARE = 0.1;
+/** In cells. A single row of pixels is enough to decode a linear barcode. */
+const MARGIN = 1;
+
+/** `overview` shows the codes whose modules are too large to be recognized in `detail`. */
+export function findBarcodes(detail: Segmentation, overview: Segmentation, words: Word[]): Box[] {
+  const wordBoxes = words
+    .filter(({ charStart, charEnd }) => charEnd - charStart >= MIN_WORD_LENGTH)
+    .map(({ box }) => box);
+  const isBarcode = (region: Run[]): boolean =>
+    getMeanProbability(detail, 'barcode', region) >= MIN_PROBABILITY_OVER_WORDS ||
+    countCells(eraseBoxes(detail, region, wordBoxes, MARGIN)) > countCells(region) / 3;
+  const boxes = findRegions(detail, 'barcode', DETAIL_LIMITS)
+    .filter(isBarcode)
+    .map((region) => getRegionBox(detail, region, MARGIN));
+
+  const largeBoxes = findRegions(overview, 'barcode', OVERVIEW_LIMITS)
+    .map((region) => getRegionBox(overview, region, MARGIN / 2))
+    .filter((box) => {
+      const runs = getBoxRuns(detail, scaleBox(box, 0.6));
+      const isFoundInDetail = getMeanProbability(detail, 'barcode', runs) > 0.4;
+      return !isFoundInDetail && getMeanProbability(detail, 'print', runs) < MAX_PRINT_SHARE;
+    });
+  return mergeOverlappingBoxes([...boxes, ...largeBoxes]);
+}

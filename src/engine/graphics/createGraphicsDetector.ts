@@ -1,0 +1,125 @@
+import type { SkImage } from '@shopify/react-native-skia';
+import type { Finding } from '../../types/detection';
+import type { Box, Size } from '../../types/geometry';
+import type { PageText } from '../../types/page';
+import type { ImagingRuntime } from '../imaging/imagingRuntime';
+import type { GrayPageReader } from '../recognition/grayPage';
+import { rotateBox, rotateImage, toRotation } from '../recognition/orientation';
+import { getWeightedQuantile } from '../recognition/statistics';
+import { clampValue } from '../redaction/boxGeometry';
+import { isUncertainWord } from '../review/readability';
+import { yieldToEventLoop } from '../runtime/scheduling';
+import { findBarcodes } from './barcodes';
+import { mergeOverlappingBoxes, scaleBox } from './boxOperations';
+import { createFaceFinder } from './faceFinder';
+import type { GraphicsDetector, PageGraphics } from './graphicsDetector';
+import { sparePrintedWords } from './printedWords';
+import { findRegions, getRegionBox, type Segmentation } from './segmentation';
+import { createSegmenter } from './segmenter';
+import { findSignatures, findUnreadInk, getUncoveredBoxes, hasInkInBox } from './writing';
+
+export type GraphicsDependencies = ImagingRuntime & { readGrayPage: GrayPageReader };
+
+/** In pixels of the segmenter's input. */
+const PREFERRED_WORD_HEIGHT = 11;
+const MIN_PIXEL_COUNT = 650_000;
+const MAX_PIXEL_COUNT = 3_000_000;
+const MAX_SCALE = 1.5;
+const OVERVIEW_REDUCTION = 4;
+const PICTURE_LIMITS = { minCellCount: 40, minProbability: 0.5 };
+const PICTURE_CONTEXT_SCALE = 1.5;
+
+/** Brings the page's text to the size that the segmenter reads best, within its pixel budget. */
+function chooseScale({ width, height }: Size, { words }: PageText): number {
+  const wordHeight = getWeightedQuantile(
+    words
+      .filter((word) => !isUncertainWord(word))
+      .map(({ box, charStart, charEnd }) => ({
+        value: Math.min(box.w * width, box.h * height),
+        weight: charEnd - charStart,
+      })),
+  );
+  const [minScale, maxScale] = [MIN_PIXEL_COUNT, MAX_PIXEL_COUNT].map((pixelCount) =>
+    Math.min(Math.sqrt(pixelCount / (width * height)), MAX_SCALE),
+  );
+  return wordHeight > 0
+    ? clampValue(PREFERRED_WORD_HEIGHT / wordHeight, minScale, maxScale)
+    : minScale;
+}
+
+function findPictures(segmentations: Segmentation[]): Box[] {
+  const boxes = segmentations.flatMap((segmentation) =>
+    findRegions(segmentation, 'picture', PICTURE_LIMITS).map((region) =>
+      getRegionBox(segmentation, region, 1),
+    ),
+  );
+  return mergeOverlappingBoxes(boxes).map((box) => scaleBox(box, PICTURE_CONTEXT_SCALE));
+}
+
+/** Each model loads at its first use. */
+export function createGraphicsDetector(dependencies: GraphicsDependencies): GraphicsDetector {
+  const segmentPage = createSegmenter(dependencies.inference);
+  const findFaces = createFaceFinder(dependencies);
+
+  async function detectUpright(image: SkImage, pageText: PageText): Promise<PageGraphics> {
+    const page = await dependencies.readGrayPage(image);
+    const scale = chooseScale(page, pageText);
+    const detail = await segmentPage(page, scale);
+    const overview = await segmentPage(page, scale / OVERVIEW_REDUCTION);
+    const heads: Box[] = [];
+    for (const picture of findPictures([detail, overview])) {
+      heads.push(...(await findFaces(image, picture)));
+    }
+    const faces = mergeOverlappingBoxes(heads);
+    const barcodes = findBarcodes(detail, overview, pageText.words);
+    const signatures = findSignatures(detail, pageText);
+    const unreadInk = findUnreadInk(detail, pageText);
+
+    // At the end of the text, a region yields its placeholder to a value that lies under it.
+    const span = { charStart: pageText.text.length, charEnd: pageText.text.length };
+    const createFindings = (subtype: string, regions: Box[]): Finding[] =>
+      regions
+        .map((box) => (subtype === 'barcode' ? [box] : sparePrintedWords(detail, pageText, box)))
+        .filter((boxes) => boxes.length > 0)
+        .map((boxes) => ({ type: 'other', subtype, value: '', ...span, boxes }));
+    return {
+      hasUnreadInk: (box) => hasInkInBox(detail, unreadInk, box),
+      listFindings(coveredBoxes) {
+        const boxes = [...coveredBoxes, ...faces, ...barcodes, ...signatures];
+        const { handwriting, print } = getUncoveredBoxes(detail, unreadInk, boxes);
+        return [
+          ...createFindings('barcode', barcodes),
+          ...createFindings('face', faces),
+          ...createFindings('signature', signatures),
+          ...createFindings('handwriting', handwriting),
+          ...createFindings('unread_text', print),
+        ];
+      },
+    };
+  }
+
+  return {
+    async detect(image, pageText, signal) {
+      await yieldToEventLoop(signal);
+      const { rotation } = pageText;
+      if (rotation === 0) return detectUpright(image, pageText);
+
+      const toUpright = (box: Box): Box => rotateBox(box, toRotation(-rotation));
+      const words = pageText.words.map((word) => ({ ...word, box: toUpright(word.box) }));
+      const uprightImage = rotateImage(dependencies.skia, image, toRotation(-rotation));
+      const graphics = await detectUpright(uprightImage, {
+        ...pageText,
+        words,
+        rotation: 0,
+      }).finally(() => uprightImage.dispose());
+      return {
+        hasUnreadInk: (box) => graphics.hasUnreadInk(toUpright(box)),
+        listFindings: (coveredBoxes) =>
+          graphics.listFindings(coveredBoxes.map(toUpright)).map((finding) => ({
+            ...finding,
+            boxes: finding.boxes.map((box) => rotateBox(box, rotation)),
+          })),
+      };
+    },
+  };
+}

@@ -1,0 +1,93 @@
+import type { Box } from '../../types/geometry';
+import type { PageText } from '../../types/page';
+import type { Run } from '../recognition/bands';
+import { isUncertainWord } from '../review/readability';
+import { isOverlapping, mergeOverlappingBoxes } from './boxOperations';
+import { isAmount } from './printedWords';
+import {
+  countCells,
+  eraseBoxes,
+  findRegions,
+  getClassRuns,
+  getMeanProbability,
+  getRegionBox,
+  type Segmentation,
+} from './segmentation';
+
+const SIGNATURE_LIMITS = { minCellCount: 14, minProbability: 0.45 };
+const HANDWRITING_LIMITS = { minCellCount: 14, minProbability: 0.65 };
+const PRINT_LIMITS = { minCellCount: 14, minProbability: 0.6 };
+const MIN_SIGNATURE_PROBABILITY = 0.45;
+const MIN_LABELLED_SIGNATURE_PROBABILITY = 0.15;
+const SIGNATURE_LABEL = /^\W*(?:sign(?:atures?|ed)?|initials?|sincerely|regards|yours|witness)\b/i;
+/** A checked box or a bullet is about as wide as it is high. */
+const MIN_LINE_ASPECT_RATIO = 1.7;
+const MIN_FIELD_CELL_COUNT = 8;
+/** Distances in cells. The mask of a stroke is wider than its ink, and a thin tail fades out of it. */
+const WORD_MARGIN = 1;
+const STROKE_MARGIN = 0.5;
+const SIGNATURE_MARGIN = 1.5;
+const MAX_LABEL_DISTANCE = 6;
+
+/** Finds handwriting that looks like a signature or is labelled as one, whatever was read in it. */
+export function findSignatures(segmentation: Segmentation, { text, words }: PageText): Box[] {
+  const labels = words.filter((word) =>
+    SIGNATURE_LABEL.test(text.slice(word.charStart, word.charEnd)),
+  );
+  function isSignature(region: Run[]): boolean {
+    const surroundings = getRegionBox(segmentation, region, MAX_LABEL_DISTANCE);
+    const isLabelled = labels.some(({ box }) => isOverlapping(box, surroundings));
+    const minProbability = isLabelled
+      ? MIN_LABELLED_SIGNATURE_PROBABILITY
+      : MIN_SIGNATURE_PROBABILITY;
+    return getMeanProbability(segmentation, 'signature', region) >= minProbability;
+  }
+  return mergeOverlappingBoxes(
+    findRegions(segmentation, 'handwriting', SIGNATURE_LIMITS)
+      .filter(isSignature)
+      .map((region) => getRegionBox(segmentation, region, SIGNATURE_MARGIN)),
+  );
+}
+
+/** Handwriting that no confident word accounts for, and print in which no word was found. */
+export type UnreadInk = { handwriting: Run[]; print: Run[] };
+
+export function findUnreadInk(segmentation: Segmentation, pageText: PageText): UnreadInk {
+  // An amount is never private, so it counts as read at any confidence.
+  const readWords = pageText.words.filter(
+    (word) => !isUncertainWord(word) || isAmount(pageText, word),
+  );
+  const eraseWords = (graphicClass: keyof UnreadInk, words: PageText['words']): Run[] => {
+    const boxes = words.map(({ box }) => box);
+    return eraseBoxes(segmentation, getClassRuns(segmentation, graphicClass), boxes, WORD_MARGIN);
+  };
+  return {
+    handwriting: eraseWords('handwriting', readWords),
+    print: eraseWords('print', pageText.words),
+  };
+}
+
+export function hasInkInBox(segmentation: Segmentation, ink: UnreadInk, box: Box): boolean {
+  const runs = [...ink.handwriting, ...ink.print];
+  const outsideRuns = eraseBoxes(segmentation, runs, [box], 0);
+  return countCells(runs) - countCells(outsideRuns) >= MIN_FIELD_CELL_COUNT;
+}
+
+/** Returns boxes around the parts of `ink` that lie outside `coveredBoxes`. */
+export function getUncoveredBoxes(
+  segmentation: Segmentation,
+  ink: UnreadInk,
+  coveredBoxes: Box[],
+): Record<keyof UnreadInk, Box[]> {
+  const strokes = eraseBoxes(segmentation, ink.handwriting, coveredBoxes, WORD_MARGIN);
+  const handwriting = findRegions(segmentation, 'handwriting', HANDWRITING_LIMITS, strokes).map(
+    (region) => getRegionBox(segmentation, region, STROKE_MARGIN),
+  );
+  const lines = eraseBoxes(segmentation, ink.print, [...coveredBoxes, ...handwriting], WORD_MARGIN);
+  const print = findRegions(segmentation, 'print', PRINT_LIMITS, lines)
+    .map((region) => getRegionBox(segmentation, region, WORD_MARGIN))
+    .filter(
+      ({ w, h }) => w * segmentation.width >= MIN_LINE_ASPECT_RATIO * h * segmentation.height,
+    );
+  return { handwriting, print };
+}
