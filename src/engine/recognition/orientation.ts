@@ -2,7 +2,7 @@ import type { SkImage } from '@shopify/react-native-skia';
 import type { Box, Rotation } from '../../types/geometry';
 import { drawImage } from '../imaging/pageImage';
 import type { SkiaApi } from '../runtime/skia';
-import { sumValues } from './statistics';
+import { countReliableCharacters } from './legibility';
 import { getLineAngle, type WordLine } from './textLine';
 
 /** Rounds to a quarter turn. */
@@ -12,11 +12,6 @@ export function toRotation(degrees: number): Rotation {
 
 export function getLineRotation({ line }: WordLine): Rotation {
   return toRotation((getLineAngle(line) * 180) / Math.PI);
-}
-
-/** Returns the expected number of characters in correctly read words. */
-export function countReliableCharacters({ words }: WordLine): number {
-  return sumValues(words, ({ text, confidence }) => text.length * confidence);
 }
 
 /** Returns the rotation in which most of the page's text reads. */

@@ -1,5 +1,5 @@
 import { BLANK_CLASS, CLASS_COUNT, decodeCharacter, SPACE_CLASS } from './alphabet';
-import { type Frames, getFrameIndex } from './ctc';
+import { type Frames, getFrameIndex, scoreText } from './ctc';
 import knownWords from './knownWords.json';
 import type { LineRange } from './textLine';
 
@@ -10,6 +10,8 @@ const KNOWN_WORD_PRIOR = 50;
 const AMOUNT_PRIOR = 5;
 const MIXED_CASE_PRIOR = 0.1;
 const MIN_PATH_PROBABILITY = 1e-4;
+/** Without it, an illegible name would become whichever word fits it least badly. */
+const MIN_WORD_PROBABILITY = 0.003;
 const MAX_PATH_COUNT = 12;
 
 /** Letters in one of the three usual cases, with punctuation around them. */
@@ -79,5 +81,7 @@ export function findKnownWords(frames: Frames, range: LineRange): string[] {
     paths = extendPaths(paths, frames, frame);
     if (paths.length === 0) break;
   }
-  return paths.map(({ text }) => text).filter(isKnownWord);
+  return [...new Set(paths.map(({ text }) => text))].filter(
+    (text) => isKnownWord(text) && scoreText(frames, range, text) > MIN_WORD_PROBABILITY,
+  );
 }
