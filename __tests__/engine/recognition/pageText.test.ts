@@ -1,5 +1,6 @@
 import fc from 'fast-check';
 import { buildPageText } from '../../../src/engine/recognition/layout/pageText';
+import { getPageSkew } from '../../../src/engine/recognition/pageSkew';
 import { getSpanBoxes } from '../../../src/engine/recognition/spanBoxes';
 import { createTextLine } from '../../../src/engine/recognition/textLine';
 
@@ -167,6 +168,11 @@ describe('reading order', () => {
     );
     fc.assert(property, { seed: 3 });
   });
+});
+
+test('getPageSkew measures the slope of the lines', () => {
+  const pageText = layOutLines(TABLE, ({ x, y }) => ({ x, y: y + x * 0.1 }));
+  expect(getPageSkew(pageText, PAGE)).toBeCloseTo(5.7, 1);
 });
 
 describe('getSpanBoxes', () => {

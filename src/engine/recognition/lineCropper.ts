@@ -14,9 +14,6 @@ export type StripFormat = {
 /** `columnCount` columns from `firstColumn` of a strip show `line` from the offset `start` on. */
 export type LineCrop = { line: TextLine; start: number; firstColumn: number; columnCount: number };
 
-/** `grayStrip` is for the detector, `strip` for the reader and `darkStrip` for PP-OCR. */
-type Strips = Record<'grayStrip' | 'strip' | 'darkStrip', Tensor>;
-
 /** `CropperGraph` in training/recognition/export.py describes a segment's values. */
 const SEGMENT_LENGTH = 11;
 
@@ -32,13 +29,16 @@ function getSegmentEdges({ line, start, columnCount }: LineCrop, format: StripFo
   return [...new Set([0, ...bends.map((bend) => clampValue(bend, 0, columnCount)), columnCount])];
 }
 
-/** Straightens `crops` and sets them side by side. They must be sorted and share a pyramid level. */
+/**
+ * Straightens `crops` and sets them side by side. They must be sorted and share a pyramid level.
+ * Resolves to `grayStrip` for the detector, `strip` for the reader and `darkStrip` for PP-OCR.
+ */
 export function cropStrip(
   { cropper }: RecognitionModels,
   page: GrayPage,
   crops: LineCrop[],
   format: StripFormat,
-): Promise<Strips> {
+): Promise<Record<string, Tensor>> {
   const lastCrop = crops[crops.length - 1];
   const { image, scale } = selectLineLevel(page, lastCrop.line, format);
   const segmentIndexes = new Int32Array(lastCrop.firstColumn + lastCrop.columnCount);
