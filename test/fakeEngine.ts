@@ -10,6 +10,7 @@ import type { SkiaApi } from '../src/engine/runtime/skia';
 import type { PickedFile } from '../src/services/pickers/pickers';
 import type { PageImage } from '../src/types/page';
 import { createFakeEntityModel } from './fakeEntityModel';
+import { fakeGraphicsDetector } from './fakeGraphicsDetector';
 
 const PAGE_SEPARATOR = '\f';
 const PAGE_SIZE = { width: 200, height: 200 };
@@ -50,6 +51,7 @@ export async function createFakeEngine(): Promise<Engine> {
     skia,
     loadTypeface: createTypefaceLoader(skia, readNodeFontFile),
     recognizer: { ...fakeRecognizer },
+    graphicsDetector: fakeGraphicsDetector,
     entityModel: createFakeEntityModel(['Maria Lopez', 'Daniel Okafor', 'Priya Raman']),
     importer: {
       async open(bytes) {

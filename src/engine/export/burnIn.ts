@@ -1,12 +1,14 @@
-import type { SkCanvas, SkFont, SkPaint, SkRect } from '@shopify/react-native-skia';
+import type { SkCanvas, SkFont, SkImage, SkPaint, SkRect } from '@shopify/react-native-skia';
 import type { Detection } from '../../types/detection';
 import type { AnalyzedPage } from '../../types/document';
 import type { Box, Rotation, Size } from '../../types/geometry';
 import type { Segment } from '../../types/protectedText';
-import { renderJpeg, withDecodedImage } from '../imaging/jpegRendering';
+import { withDecodedImage } from '../imaging/jpegRendering';
+import { drawImage } from '../imaging/pageImage';
 import { getPlaceholderLabel } from '../placeholders/placeholderSyntax';
 import { getDetectionBoxes, getDetectionMarks } from '../redaction/coverage';
 import { isSpanInside } from '../redaction/propagation';
+import { encodeStraightened, getStraightening, getUnskewedSize } from './straightening';
 import type { ExportRuntime } from './typefaces';
 
 const MONO_ADVANCE = 0.6;
@@ -30,10 +32,17 @@ function toPixelRect(box: Box, { width, height }: Size): SkRect {
   return { x, y, width: right - x, height: bottom - y };
 }
 
-type LabelStyle = { font: SkFont; paint: SkPaint; rotation: Rotation; maxFontSize: number };
+type LabelStyle = {
+  font: SkFont;
+  paint: SkPaint;
+  rotation: Rotation;
+  skewDegrees: number;
+  maxFontSize: number;
+};
 
 function drawLabel(canvas: SkCanvas, label: string, rects: SkRect[], style: LabelStyle): void {
-  const getFontSize = ({ width, height }: SkRect): number => {
+  const getFontSize = (bounds: SkRect): number => {
+    const { width, height } = getUnskewedSize(bounds, style.skewDegrees);
     const [length, thickness] = style.rotation % 180 === 0 ? [width, height] : [height, width];
     return Math.min(style.maxFontSize, thickness * 0.7, length / (label.length * MONO_ADVANCE));
   };
@@ -41,7 +50,7 @@ function drawLabel(canvas: SkCanvas, label: string, rects: SkRect[], style: Labe
   const scale = getFontSize(rect) / BASE_FONT_SIZE;
   canvas.save();
   canvas.translate(rect.x + rect.width / 2, rect.y + rect.height / 2);
-  canvas.rotate(style.rotation, 0, 0);
+  canvas.rotate(style.rotation + style.skewDegrees, 0, 0);
   canvas.scale(scale, scale);
   const left = (-label.length * MONO_ADVANCE * BASE_FONT_SIZE) / 2;
   canvas.drawText(label, left, BASE_FONT_SIZE * 0.36, style.paint, style.font);
@@ -65,19 +74,23 @@ export async function burnInPage(
   const paint = skia.Paint();
   const { rotation } = page.analysis.pageText;
   const maxFontSize = Math.max(page.width, page.height) * MAX_LABEL_TO_PAGE_RATIO;
+  const straightening = getStraightening(page);
+  const labelStyle = { font, paint, rotation, skewDegrees: straightening.skewDegrees, maxFontSize };
+  let coveredImage: SkImage | undefined;
   try {
-    return withDecodedImage(skia, imageBytes, (image) =>
-      renderJpeg(skia, page, (canvas) => {
+    coveredImage = withDecodedImage(skia, imageBytes, (image) =>
+      drawImage(skia, page, (canvas) => {
         canvas.drawImage(image, 0, 0);
         paint.setColor(skia.Color('black'));
         for (const rect of covers.flatMap((cover) => cover.rects)) canvas.drawRect(rect, paint);
         paint.setColor(skia.Color('white'));
-        for (const { label, rects } of covers) {
-          drawLabel(canvas, label, rects, { font, paint, rotation, maxFontSize });
-        }
+        for (const { label, rects } of covers) drawLabel(canvas, label, rects, labelStyle);
       }),
     );
+    // Resampling comes after the boxes, so that it cannot carry a hidden pixel outside of one.
+    return encodeStraightened(skia, coveredImage, straightening);
   } finally {
+    coveredImage?.dispose();
     font.dispose();
     paint.dispose();
   }

@@ -5,6 +5,7 @@ import type { SkiaApi } from '../runtime/skia';
 import { burnInPage } from './burnIn';
 import { writePdf } from './pdfWriter';
 import { layoutProtectedWords } from './searchableText';
+import { getStraightening, straightenBox } from './straightening';
 import type { ExportRuntime } from './typefaces';
 
 export type PageImageReader = (pageId: string) => Promise<Uint8Array>;
@@ -19,12 +20,17 @@ export function buildRedactedPdf(
   return writePdf(pages.length, async (pageIndex) => {
     const page = pages[pageIndex];
     const segments = sections[pageIndex];
-    const { words, rotation } = page.analysis.pageText;
+    const { pageText } = page.analysis;
+    const straightening = getStraightening(page);
+    const words = layoutProtectedWords(pageText.words, segments).map(({ text, box }) => ({
+      text,
+      box: straightenBox(box, straightening),
+    }));
     return {
       jpeg: await burnInPage(runtime, await readPageImage(page.id), page, segments),
       widthPoints: page.widthPoints,
       heightPoints: page.heightPoints,
-      searchableText: { words: layoutProtectedWords(words, segments), rotation },
+      searchableText: { words, rotation: pageText.rotation },
     };
   });
 }
