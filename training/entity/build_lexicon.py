@@ -1,17 +1,26 @@
-"""Turn the word lists into the lexicon's fields and into the matcher's list of common words."""
+"""Turn the word lists into the lexicon's entries and into the matcher's list of common words."""
 
 import json
 import math
 import textwrap
-from collections import defaultdict
+from collections import Counter, defaultdict
 from collections.abc import Iterable
 from itertools import chain
 from pathlib import Path
 
 from entity import word_lists
+from entity.network import BYTE_RANGE, FIELD_RANGE, VECTOR_CODE_COUNT
 
+# An entry has one byte for each pair of these 4-bit fields, the Brown clusters of the word in lower
+# and in title case, and its vector codes. 0 always means "not listed".
+FIELD_PAIRS = [
+    ("lowerFrequency", "titleFrequency"),
+    ("titleRatio", "upperRatio"),
+    ("givenName", "surname"),
+    ("wordLists", "wordClass"),
+]
 UNSEEN_LOG_PROBABILITY = -20.0
-MIN_LOG_PROBABILITY = -19.3
+MIN_LOG_PROBABILITY = -18.6
 FOREIGN_NAME_FLAG = 8
 PERSON_CATEGORY = 18
 # WordNet's noun categories, merged into person, group, location, time, possession, communication,
@@ -68,7 +77,7 @@ def classify_words() -> dict[str, int]:
     return {form: classes[lemma] for form, lemma in lemmas.items() if lemma in classes} | classes
 
 
-def build_entries(data_directory: Path) -> dict[str, dict[str, int]]:
+def build_fields(data_directory: Path) -> dict[str, dict[str, int]]:
     entries: dict[str, dict[str, int]] = defaultdict(lambda: defaultdict(int))
 
     def set_flag(words: Iterable[str], field: str, flag: int) -> None:
@@ -108,8 +117,32 @@ def select_common_words(entries: dict[str, dict[str, int]]) -> list[str]:
     return sorted(words)
 
 
-def write_lexicon_sources(data_directory: Path, entries_path: Path, words_path: Path) -> None:
-    entries = build_entries(data_directory)
+def encode_clusters(clusters: dict[str, int]) -> dict[str, int]:
+    """Number the largest of the `clusters` from 1, by lower-case word. The others get 0."""
+    largest = Counter(filter(None, clusters.values())).most_common(BYTE_RANGE - 1)
+    codes = {cluster: code for code, (cluster, _) in enumerate(largest, start=1)}
+    return {word.lower(): codes.get(cluster, 0) for word, cluster in clusters.items()}
+
+
+def write_lexicon_sources(
+    data_directory: Path, vector_codes: dict[str, list[int]], entries_path: Path, words_path: Path
+) -> None:
+    fields_by_word = build_fields(data_directory)
+    clusters = word_lists.read_lookup_table("lexeme_cluster")
+    cluster_codes = [
+        encode_clusters({word: cluster for word, cluster in clusters.items() if has_case(word)})
+        for has_case in (str.islower, str.istitle)
+    ]
+
+    def encode_entry(word: str) -> list[int]:
+        fields = fields_by_word.get(word, {})
+        return [
+            *(fields.get(low, 0) + fields.get(high, 0) * FIELD_RANGE for low, high in FIELD_PAIRS),
+            *(codes.get(word, 0) for codes in cluster_codes),
+            *vector_codes.get(word, [0] * VECTOR_CODE_COUNT),
+        ]
+
+    entries = [(word, encode_entry(word)) for word in sorted({*fields_by_word, *vector_codes})]
     entries_path.write_text(json.dumps(entries), encoding="utf-8")
-    lines = textwrap.wrap(" ".join(select_common_words(entries)), 94)
+    lines = textwrap.wrap(" ".join(select_common_words(fields_by_word)), 94)
     words_path.write_text(json.dumps(lines, indent=2) + "\n", encoding="utf-8")

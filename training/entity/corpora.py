@@ -25,7 +25,11 @@ SAMPLING_RATES = {
     "wnut17": (2.5, 1.0),
 }
 PASSAGE_LENGTH = 300
-TAG_BY_CATEGORY = {"organization": "entity", "location": "entity", "miscellaneous": "public"}
+# The shares of place names that become street addresses, and of pronouns that become names.
+ADDRESS_RATE = 0.06
+PRONOUN_RATE = 0.2
+PRONOUN = re.compile(r"\b(?:[Hh]e|[Ss]he|him)(?= [a-z]{2})")
+TAG_BY_CATEGORY = {"organization": "entity", "location": "location", "miscellaneous": "public"}
 TAG_BY_CATEGORY |= {"demographic": "public", "ambiguous": "unknown", "unlabelled": "unknown"}
 
 
@@ -86,6 +90,13 @@ def replace_name(grammar: Grammar, name: str) -> str:
     return replacement.lower() if name.islower() else replacement
 
 
+def replace_pronouns(grammar: Grammar, text: TaggedText) -> TaggedText:
+    for pronoun in reversed(list(PRONOUN.finditer(text.text))):
+        if has_chance(PRONOUN_RATE):
+            text = text[: pronoun.start()] + grammar.expand_rule("person") + text[pronoun.end() :]
+    return text
+
+
 def vary_passage(grammar: Grammar, passage: Passage) -> TaggedText:
     replacement_rate = random.choice([0, 0.3, 0.9])
     # People who skip a name's capital skip those of places and brands too.
@@ -94,8 +105,12 @@ def vary_passage(grammar: Grammar, passage: Passage) -> TaggedText:
     for text, tag in passage.parts:
         if tag == "name" and len(text) > 4 and has_chance(replacement_rate):
             text = replace_name(grammar, text)
+        elif tag == "location":
+            is_address = has_chance(ADDRESS_RATE)
+            text = grammar.expand_rule("address").text if is_address else text
+            tag = "address" if is_address else "entity"
         parts.append(create_text(text.lower() if tag and has_lower_case_entities else text, tag))
-    varied = join_texts("", parts)
+    varied = replace_pronouns(grammar, join_texts("", parts))
     if has_chance(0.25):
         varied = wrap_text(varied, random.randint(50, 120))
     return distort_text(varied, ocr_probability=0.06)

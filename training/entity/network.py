@@ -7,19 +7,28 @@ from torch import Tensor, nn
 from torch.nn import functional
 
 # The column layout of src/engine/detection/tagger/features.ts.
-CODE_COUNT = 9
-CODE_RANGE = 16
-FORM_FEATURE_COUNT = 24
+FIELD_BYTE_COUNT = 4
+CLUSTER_CODE_COUNT = 2
+VECTOR_CODE_COUNT = 6
+CHARACTER_COUNT = 14
+FORM_COLUMNS = [1, 1, FIELD_BYTE_COUNT, CLUSTER_CODE_COUNT, VECTOR_CODE_COUNT, CHARACTER_COUNT]
+FORM_FEATURE_COUNT = sum(FORM_COLUMNS)
 TOKEN_FEATURE_COUNT = 8
 NEIGHBOR_COUNT = 3
+GAP_RANGE = 6
+FIELD_RANGE = 16
+BYTE_RANGE = 256
+# The letter case, the fields and the clusters.
+CODE_COUNT = 1 + 2 * FIELD_BYTE_COUNT + CLUSTER_CODE_COUNT
 
 SLOT_COUNT = 131_071
-WORD_SIZE = 48
+WORD_SIZE = 32
+VECTOR_SIZE = 100
 CODE_SIZE = 64
 CHARACTER_SIZE = 16
-FILTER_COUNT = 64
-FORM_SIZE = 112
-HIDDEN_SIZE = 80
+FILTER_COUNT = 48
+FORM_SIZE = 128
+HIDDEN_SIZE = 96
 NEIGHBOR_SIZE = 24
 WORD_DROPOUT = 0.12
 DROPOUT = 0.15
@@ -27,27 +36,35 @@ DROPOUT = 0.15
 PUBLIC_CLASS_COUNT = 2
 
 
+def sum_embeddings(table: Tensor, codes: Tensor) -> Tensor:
+    """`table` has `BYTE_RANGE` rows for each column of `codes`."""
+    return functional.embedding(codes + torch.arange(0, len(table), BYTE_RANGE), table).sum(1)
+
+
 class TaggerNetwork(nn.Module):
     """`word_hashes` is the vocabulary, from the most frequent word to the least."""
 
     slot_words: Tensor
     word_hashes: Tensor
+    codebooks: Tensor
 
-    def __init__(self, word_hashes: list[int], tag_count: int) -> None:
+    def __init__(self, word_hashes: list[int], codebooks: Tensor, tag_count: int) -> None:
         super().__init__()
         slot_words = [0] * SLOT_COUNT
         for index, word_hash in reversed(list(enumerate(word_hashes, start=1))):
             slot_words[word_hash % SLOT_COUNT] = index
         self.register_buffer("slot_words", torch.tensor(slot_words, dtype=torch.int32))
         self.register_buffer("word_hashes", torch.tensor([-1, *word_hashes], dtype=torch.int32))
+        self.register_buffer("codebooks", codebooks)
         self.words = nn.Embedding(len(word_hashes) + 1, WORD_SIZE)
-        self.codes = nn.Embedding(CODE_COUNT * CODE_RANGE, CODE_SIZE)
+        self.codes = nn.Embedding(CODE_COUNT * BYTE_RANGE, CODE_SIZE)
         self.characters = nn.Embedding(128, CHARACTER_SIZE)
-        self.gaps = nn.Embedding(5, FORM_SIZE)
+        self.gaps = nn.Embedding(GAP_RANGE, FORM_SIZE)
         for embedding in (self.words, self.codes, self.gaps):
             nn.init.normal_(embedding.weight, std=0.2)
         self.convolution = nn.Conv1d(CHARACTER_SIZE, FILTER_COUNT, 3, padding=1)
-        self.form_projection = nn.Linear(WORD_SIZE + CODE_SIZE + FILTER_COUNT, FORM_SIZE)
+        part_size = WORD_SIZE + CODE_SIZE + VECTOR_SIZE + FILTER_COUNT
+        self.form_projection = nn.Linear(part_size, FORM_SIZE)
         self.form_norm = nn.LayerNorm(FORM_SIZE)
         self.first_lstm = nn.LSTM(FORM_SIZE, HIDDEN_SIZE, bidirectional=True, batch_first=True)
         self.neighbor_projection = nn.Linear(2 * HIDDEN_SIZE, NEIGHBOR_SIZE)
@@ -56,17 +73,19 @@ class TaggerNetwork(nn.Module):
         self.output = nn.Linear(2 * HIDDEN_SIZE, PUBLIC_CLASS_COUNT + tag_count + 1)
 
     def encode_forms(self, forms: Tensor) -> Tensor:
+        _, letter_case, fields, clusters, vector_codes, characters = forms.split(FORM_COLUMNS, 1)
         hashes = forms[:, 0]
         word_indexes = self.slot_words[hashes % SLOT_COUNT].long()
         is_known = self.word_hashes[word_indexes].long() == hashes
         if self.training:
             is_known &= torch.rand(len(forms)) > WORD_DROPOUT
-        codes = self.codes(forms[:, 1 : 1 + CODE_COUNT] + torch.arange(CODE_COUNT) * CODE_RANGE)
-        characters = self.characters(forms[:, 1 + CODE_COUNT :]).transpose(1, 2)
+        codes = torch.cat([letter_case, fields % FIELD_RANGE, fields // FIELD_RANGE, clusters], 1)
+        filters = self.convolution(self.characters(characters).transpose(1, 2)).amax(2)
         parts = [
             self.words(word_indexes * is_known.long()),
-            codes.sum(1),
-            functional.dropout(self.convolution(characters).amax(2), DROPOUT, self.training),
+            sum_embeddings(self.codes.weight, codes),
+            sum_embeddings(self.codebooks.flatten(0, 1), vector_codes),
+            functional.dropout(filters, DROPOUT, self.training),
         ]
         return self.form_norm(self.form_projection(torch.cat(parts, 1)).relu())
 

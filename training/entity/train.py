@@ -18,6 +18,7 @@ from entity.generator.documents import DOMAINS, DocumentWriter
 from entity.generator.grammar import Grammar
 from entity.generator.values import create_built_ins
 from entity.network import PUBLIC_CLASS_COUNT, TaggerNetwork, export_network
+from entity.word_vectors import quantize_word_vectors
 
 SEED = 20_270_108
 DETECTION_DIRECTORY = PROJECT_DIRECTORY / "src/engine/detection"
@@ -39,14 +40,22 @@ class Recipe:
 
 
 def create_specialist_recipe(domain: str) -> Recipe:
-    return Recipe(f"server/specialists/{domain}.onnx", [domain] * 20 + DOMAINS, 7000, 0.1, 4, 3e-3)
+    return Recipe(f"server/specialists/{domain}.onnx", [domain] * 20 + DOMAINS, 7000, 0.1, 5, 3e-3)
 
 
 RECIPES = {
-    "entity": Recipe("assets/models/entity.onnx", DOMAINS, 9000, 1.0, 10, 4e-3),
+    "entity": Recipe("assets/models/entity.onnx", DOMAINS, 9500, 1.0, 11, 4e-3),
     "insurance": create_specialist_recipe("insurance"),
     "veterinary": create_specialist_recipe("veterinary"),
 }
+
+
+def build_lexicon(data_directory: Path, work_directory: Path, checkpoint_directory: Path) -> None:
+    vectors = quantize_word_vectors(work_directory)
+    torch.save(vectors.codebooks, checkpoint_directory / "codebooks.pt")
+    entries_path = work_directory / "lexicon.json"
+    write_lexicon_sources(data_directory, vectors.codes_by_word, entries_path, COMMON_WORDS_PATH)
+    dataset.run_script("packLexicon.ts", entries_path, LEXICON_PATH)
 
 
 def compute_loss(network: TaggerNetwork, batch: Examples) -> Tensor:
@@ -61,20 +70,19 @@ def compute_loss(network: TaggerNetwork, batch: Examples) -> Tensor:
 
 
 def create_network(
-    name: str, tag_count: int, examples: Examples, work_directory: Path
+    name: str, tag_count: int, examples: Examples, checkpoint_directory: Path
 ) -> TaggerNetwork:
     """A specialist starts from the trained entity model."""
+    codebooks = torch.load(checkpoint_directory / "codebooks.pt")
     if name == "entity":
-        return TaggerNetwork(dataset.select_vocabulary(examples), tag_count)
-    state = torch.load(work_directory / "entity.pt")
-    network = TaggerNetwork(state["word_hashes"][1:].tolist(), tag_count)
+        return TaggerNetwork(dataset.select_vocabulary(examples), codebooks, tag_count)
+    state = torch.load(checkpoint_directory / "entity.pt")
+    network = TaggerNetwork(state["word_hashes"][1:].tolist(), codebooks, tag_count)
     network.load_state_dict(state | network.output.state_dict(prefix="output."))
     return network
 
 
 def train_model(name: str, arguments: argparse.Namespace) -> None:
-    random.seed(SEED)
-    torch.manual_seed(SEED)
     recipe, work_directory = RECIPES[name], arguments.work_directory
     tags = list(json.loads((DETECTION_DIRECTORY / "tagger/tags.json").read_bytes())[name])
     common_words = set(" ".join(json.loads(COMMON_WORDS_PATH.read_bytes())).split())
@@ -89,7 +97,7 @@ def train_model(name: str, arguments: argparse.Namespace) -> None:
         return dataset.encode_texts(texts, tags, LEXICON_PATH, work_directory)
 
     examples = create_examples()
-    network = create_network(name, len(tags), examples, work_directory)
+    network = create_network(name, len(tags), examples, arguments.checkpoint_directory)
     optimizer = torch.optim.AdamW(network.parameters(), weight_decay=0.05, fused=True)
     epoch_count = arguments.epochs or recipe.epoch_count
     for epoch in range(epoch_count):
@@ -110,7 +118,7 @@ def train_model(name: str, arguments: argparse.Namespace) -> None:
             f"loss {total_loss / batch_count:.4f}, {time.process_time():.0f} CPU seconds",
             flush=True,
         )
-        torch.save(network.state_dict(), work_directory / f"{name}.pt")
+        torch.save(network.state_dict(), arguments.checkpoint_directory / f"{name}.pt")
     export_network(network, arguments.output_directory / recipe.model_path)
 
 
@@ -118,20 +126,24 @@ def main() -> None:
     steps = ["lexicon", *RECIPES]
     parser = argparse.ArgumentParser(description=__doc__)
     parser.add_argument("data_directory", type=Path, help="holds lexicons/ and text/train/")
-    parser.add_argument("work_directory", type=Path, help="receives features and checkpoints")
+    parser.add_argument("work_directory", type=Path, help="receives downloads and features")
+    parser.add_argument("--checkpoint-directory", type=Path, help="default: work_directory")
     parser.add_argument("--output-directory", type=Path, default=PROJECT_DIRECTORY)
     parser.add_argument("--steps", nargs="+", choices=steps, default=steps)
     parser.add_argument("--epochs", type=int, help="replaces each recipe's epoch count")
     parser.add_argument("--threads", type=int, default=1)
     arguments = parser.parse_args()
     arguments.work_directory.mkdir(parents=True, exist_ok=True)
+    arguments.checkpoint_directory = arguments.checkpoint_directory or arguments.work_directory
     torch.set_num_threads(arguments.threads)
     torch.set_flush_denormal(True)
     for step in arguments.steps:
+        random.seed(SEED)
+        torch.manual_seed(SEED)
         if step == "lexicon":
-            entries_path = arguments.work_directory / "lexicon.json"
-            write_lexicon_sources(arguments.data_directory, entries_path, COMMON_WORDS_PATH)
-            dataset.run_script("packLexicon.ts", entries_path, LEXICON_PATH)
+            build_lexicon(
+                arguments.data_directory, arguments.work_directory, arguments.checkpoint_directory
+            )
         else:
             train_model(step, arguments)
 

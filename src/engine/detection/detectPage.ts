@@ -77,8 +77,15 @@ export async function detectPage(
   if (signal?.aborted) throw new CanceledError();
 
   const { taxForm, regions, ...formText } = analyzeTaxForm(layout);
-  const ranked = findCandidates(layout, [...specialistFields, ...entities], formText);
-  const candidates = propagateCandidates(layout.text, resolveOverlaps(layout.text, ranked));
+  const findValues = (modelCandidates: Candidate[]) => {
+    const ranked = findCandidates(layout, modelCandidates, formText);
+    return propagateCandidates(layout.text, resolveOverlaps(layout.text, ranked));
+  };
+  const general = findValues(entities);
+  // A specialist decides types and bounds, but whatever general detection covers stays covered.
+  const candidates = specialist
+    ? resolveOverlaps(layout.text, [...findValues([...specialistFields, ...entities]), ...general])
+    : general;
   const findings = candidates.map((candidate) => createFinding(page, layout, candidate));
   for (const line of regions.flatMap((region) => getCombLine(region) ?? [])) {
     if (!overlapsAny(candidates, line)) continue;

@@ -28,14 +28,21 @@ function applyLabel(layout: PageLayout, findLabel: LabelFinder, candidate: Candi
   return fits ? { ...kind, charStart, charEnd } : candidate;
 }
 
-/** Where a model and a rule find the same span, a specific label or shape decides its type. */
-function createLabelPreference(ruleCandidates: Candidate[]): (candidate: Candidate) => Candidate {
-  const specific = ruleCandidates.filter(({ type, subtype }) => subtype || type === 'phone');
-  const byStart = new Map(specific.map((candidate) => [candidate.charStart, candidate]));
-  return (candidate) => {
-    const ruleCandidate = byStart.get(candidate.charStart);
-    return ruleCandidate?.charEnd === candidate.charEnd ? ruleCandidate : candidate;
-  };
+/**
+ * Widens a model's `candidate` to the one of the sorted `ruleCandidates` that contains it. A specific
+ * label or shape also decides its type.
+ */
+function alignWithRules(candidate: Candidate, ruleCandidates: Candidate[]): Candidate {
+  const outer: Candidate | undefined =
+    ruleCandidates[findSpanIndex(ruleCandidates, candidate.charStart)];
+  if (!outer || outer.charStart > candidate.charStart || outer.charEnd < candidate.charEnd)
+    return candidate;
+  const isSpecific =
+    outer.subtype !== undefined || outer.type === 'phone' || outer.type === 'email';
+  const changesCategory =
+    candidate.type === 'name' || (candidate.type === 'date') !== (outer.type === 'date');
+  const { charStart, charEnd } = outer;
+  return isSpecific || changesCategory ? outer : { ...candidate, charStart, charEnd };
 }
 
 /**
@@ -59,25 +66,28 @@ export function findCandidates(
     ...detectPhones(layout),
     ...detectDates(layout),
     ...detectCombBoxes(layout, findLabel),
-  ]).map((candidate) => applyLabel(layout, findLabel, candidate));
+  ])
+    .filter((candidate) => !isPrinted(candidate))
+    .map((candidate) => applyLabel(layout, findLabel, candidate));
   const runs = labelNumberRuns(layout, findNumberRuns(layout, shaped), findLabel);
-
   const labelled = detectLabelledNumbers(layout, runs);
+  const unlabelled = detectUnlabelledNumbers(layout, runs);
+  const ruleCandidates = resolveOverlaps(text, [...shaped, ...labelled, ...unlabelled]);
 
   const modelled = modelCandidates
     .filter((candidate) => !isPrinted(candidate))
-    .map(createLabelPreference([...shaped, ...labelled]));
+    .map((candidate) => alignWithRules(candidate, ruleCandidates));
   const addresses = [...detectAddresses(layout), ...modelled.filter((c) => c.type === 'address')];
   const names = modelled.filter((candidate) => candidate.type === 'name');
   return [
     ...fieldValues.filter(({ type, subtype }) => type === 'ssn' || subtype === 'tax_id'),
     ...shaped.filter(({ type }) => type === 'ssn' || type === 'email'),
     ...modelled.filter(({ type }) => type !== 'name' && type !== 'address'),
-    ...shaped.filter((candidate) => !isPrinted(candidate)),
+    ...shaped,
     ...joinCandidates(text, addresses, /^(?:[.,]{0,2} ?|,?\n)$/),
     ...labelled,
     ...detectBareSsns(layout),
-    ...detectUnlabelledNumbers(layout, runs),
+    ...unlabelled,
     ...joinCandidates(text, names),
     ...fieldValues,
   ];

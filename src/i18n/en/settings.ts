@@ -31,7 +31,7 @@ export const settings = {
   introduction: 'How Inkover works',
   licenses: 'Open-source licences',
   dataCredits:
-    'Inkover includes PP-OCRv4 (Apache 2.0) and PDFium (BSD). Its own models learned from the Text Anonymization Benchmark, Universal NER English EWT, WNUT 2017, the Broad Twitter Corpus, CrossNER, Re-DocRED, WikiGold, SEC filings, usaddress, and US government name lists.',
+    'Inkover includes PP-OCRv4 (Apache 2.0) and PDFium (BSD). Its own models learned from the Text Anonymization Benchmark, Universal NER English EWT, WNUT 2017, the Broad Twitter Corpus, CrossNER, Re-DocRED, WikiGold, SEC filings, usaddress, GloVe, WordNet, spaCy’s word statistics, GeoNames, SCOWL, Faker, the drug-named-entity-recognition list, and US government name lists.',
 };
 
 export const lists = {

@@ -122,7 +122,9 @@ class DocumentWriter:
 
     def write_form_box(self) -> TaggedText:
         label, template = self.choose_field()
-        return wrap_text(label, random.choice([20, 40, 70])) + "\n" + self.write_value(template, 0.3)
+        return (
+            wrap_text(label, random.choice([20, 40, 70])) + "\n" + self.write_value(template, 0.3)
+        )
 
     def write_dense_form(self) -> TaggedText:
         """Write columns whose lines do not align, so that a value's lines are read apart."""
@@ -147,4 +149,5 @@ class DocumentWriter:
             self.write_prose: 42,
         }
         writers = random.choices(list(weights), list(weights.values()), k=random.randint(1, 6))
-        return distort_text(join_texts("\n", (write() for write in writers)), ocr_probability=0.3)
+        text = join_texts(random.choice(["\n", "\n\n", "\n\n"]), (write() for write in writers))
+        return distort_text(text, ocr_probability=0.3)

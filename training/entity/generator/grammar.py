@@ -58,7 +58,8 @@ class Grammar:
 
     def expand_rule(self, rule: str) -> TaggedText:
         if rule in self.built_ins:
-            return create_text(self.built_ins[rule]())
+            value = self.built_ins[rule]()
+            return self.expand_template(value) if SLOT.search(value) else create_text(value)
         return self.expand_template(self.choose_template(rule))
 
     def expand_template(self, template: str) -> TaggedText:

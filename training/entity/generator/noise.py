@@ -7,6 +7,7 @@ from entity.generator.tagged_text import TaggedText
 
 CONFUSIONS = {"l": "I1i", "I": "l1", "i": "l", "O": "0", "0": "O", "o": "0a", "S": "5", "5": "S"}
 CONFUSIONS |= {"e": "co", "c": "e", "a": "oe", "u": "v", "n": "hm", "t": "f", "B": "8", "1": "lI"}
+CONFUSIONS |= {"m": "an", "r": "tn", "h": "bn", "M": "NH", "N": "MH", "E": "F", "T": "I", "D": "O"}
 
 
 def has_chance(probability: float) -> bool:
@@ -29,6 +30,7 @@ def add_ocr_errors(text: TaggedText, error_rate: float) -> TaggedText:
     text = text.substitute(
         r"(?<=[,.:]) (?=\S)", lambda _: "" if has_chance(error_rate * 15) else " "
     )
+    text = text.substitute("r[nm]", lambda pair: "m" if has_chance(error_rate * 10) else pair)
     text = text.substitute(f"[{''.join(CONFUSIONS)},.:']", misread)
     # A token has one tag, so only words with the same tag may run together.
     for space in reversed(list(re.finditer(r"(?<=\w) (?=\w)", text.text))):
@@ -52,6 +54,8 @@ def distort_text(text: TaggedText, ocr_probability: float) -> TaggedText:
         text = text.change_case(str.lower)
     if has_chance(0.08):
         text = text.substitute("[A-Za-z]{3,}", lambda w: misspell_word(w) if has_chance(0.1) else w)
+    if has_chance(0.15):
+        text = text.substitute(r"\n+", lambda gap: "\n\n" if has_chance(0.3) else gap)
     if has_chance(ocr_probability):
-        text = add_ocr_errors(text, random.choice([0.002, 0.006, 0.02]))
+        text = add_ocr_errors(text, random.choice([0.002, 0.006, 0.015, 0.03]))
     return text

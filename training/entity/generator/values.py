@@ -19,9 +19,11 @@ TERM_CATEGORIES = {4, 6, 9, 10, 14, 21, 22, 28}
 MEDICAL_CATEGORIES = {8, 26}
 PRODUCT_CATEGORIES = {6, 13}
 MONEY_CATEGORIES = {21}
+FOOD_CATEGORIES = {13}
 NATURE_CATEGORIES = {5, 13, 17, 20}
 EPONYM_PATTERN = r"[A-Z][\w'-]+ (?:disease|syndrome|sign|reflex|palsy|cyst|sarcoma|fracture)"
 BREED_PATTERN = r".+ (?:terrier|spaniel|retriever|hound|setter|sheepdog|poodle|schnauzer|pony)"
+PRONOUN = re.compile(r"\b(?:him|me|us|them|his|[Hh]e|[Ss]he|her$)\b")
 
 
 def sample_uniformly(values: list[str]) -> Sampler:
@@ -93,6 +95,46 @@ def read_example_sentences() -> list[str]:
     return [sentence for synset in synsets for sentence in pattern.findall(synset.gloss)]
 
 
+def create_sentence_samplers() -> dict[str, Sampler]:
+    """Turn WordNet's examples into contexts for names, far more varied than the templates."""
+    sentences = read_example_sentences()
+
+    def sample_remainders(prefix: str) -> Sampler:
+        matches = (re.fullmatch(f"(?:{prefix}) (.+)", sentence) for sentence in sentences)
+        return sample_uniformly([match[1] for match in matches if match])
+
+    def sample_with_slot(slot: str) -> Sampler:
+        def replace_pronoun(match: re.Match[str]) -> str:
+            return f"{slot}'s" if match[0] == "his" else slot
+
+        templates = (PRONOUN.sub(replace_pronoun, sentence, count=1) for sentence in sentences)
+        return sample_uniformly([template for template in templates if slot in template])
+
+    return {
+        "example_sentence": sample_uniformly(sentences),
+        "example_without_article": sample_remainders("[Tt]he|an?"),
+        "predicate": sample_remainders("[Hh]e|[Ss]he"),
+        "person_example": sample_with_slot("{person}"),
+        "pet_example": sample_with_slot("{pet}"),
+    }
+
+
+def read_famous_names() -> list[str]:
+    """Return the full names and surnames of WordNet's people."""
+    people = (noun for noun in word_lists.read_synsets("noun") if noun.category == PERSON_CATEGORY)
+    names = (name for person in people if person.is_instance for name in person.lemmas[:2])
+    return [name for name in names if name.istitle()]
+
+
+def elongate_words(sample: Sampler) -> Sampler:
+    def elongate() -> str:
+        word = sample()
+        index = random.randrange(1, len(word))
+        return word[:index] + word[index] * random.randint(2, 7) + word[index:]
+
+    return elongate
+
+
 def create_built_ins(data_directory: Path, common_words: set[str]) -> dict[str, Sampler]:
     nouns = [synset for synset in word_lists.read_synsets("noun") if not synset.is_instance]
     probabilities = word_lists.read_lookup_table("lexeme_prob")
@@ -110,10 +152,22 @@ def create_built_ins(data_directory: Path, common_words: set[str]) -> dict[str, 
         lemmas = (lemma for noun in nouns if noun.category in categories for lemma in noun.lemmas)
         return [lemma for lemma in lemmas if re.fullmatch(pattern, lemma)]
 
+    def sample_part_of_speech(part_of_speech: str) -> Sampler:
+        lemmas = (synset.lemmas[0] for synset in word_lists.read_synsets(part_of_speech))
+        return sample_by_frequency([lemma for lemma in lemmas if re.fullmatch("[a-z]{3,}", lemma)])
+
     definitions = [re.split("[;(]", noun.gloss)[0].strip() for noun in nouns]
     dictionary = [word for word in word_lists.read_dictionary() if word.islower() and len(word) > 3]
-    return create_name_samplers(data_directory, common_words) | {
-        "word": sample_by_frequency(dictionary),
+    sample_word = sample_by_frequency(dictionary)
+    samplers = create_name_samplers(data_directory, common_words) | create_sentence_samplers()
+    return samplers | {
+        "word": sample_word,
+        "elongated_word": elongate_words(sample_word),
+        "abbreviation": lambda: re.sub(r"\B[aeiou]", "", sample_word())[:5],
+        "verb": sample_part_of_speech("verb"),
+        "adjective": sample_part_of_speech("adj"),
+        "food": sample_by_frequency(list_lemmas(FOOD_CATEGORIES)),
+        "famous_name": sample_uniformly(read_famous_names()),
         "term": sample_by_frequency(list_lemmas(TERM_CATEGORIES)),
         "money_term": sample_by_frequency(list_lemmas(MONEY_CATEGORIES)),
         "medical_term": sample_uniformly(list_lemmas(MEDICAL_CATEGORIES)),
@@ -123,7 +177,6 @@ def create_built_ins(data_directory: Path, common_words: set[str]) -> dict[str, 
         "listed_breed": sample_uniformly(list_lemmas(NATURE_CATEGORIES, BREED_PATTERN)),
         "person_noun": sample_by_frequency(list_lemmas({PERSON_CATEGORY})),
         "definition": sample_uniformly([d for d in definitions if d.islower() and len(d) < 90]),
-        "example_sentence": sample_uniformly(read_example_sentences()),
         "listed_drug": drug,
         "invented_brand": splice_words(drug),
         "listed_job": sample_uniformly([job for job in JobProvider.jobs if "," not in job]),

@@ -2,7 +2,7 @@
 <table>
 <tr><td>Department of the Treasury<br>Internal Revenue Service</td><td>Notice CP2000<br>Tax Year 2023<br>Social Security number <var class="ssn">604-22-9187</var><br>AUR control number <var class="other">50028-1174</var></td></tr>
 </table>
-<p><var class="name">EMEKA &amp; ROSE OBI</var><br><var class="address">2290 STEPHANIE RAPIDS APT 31</var><br><var class="address">NEW CARLTON TX 77002-4410</var></p>
+<p><var class="name">EMEKA</var> &amp; <var class="name">ROSE OBI</var><br><var class="address">2290 STEPHANIE RAPIDS APT 31</var><br><var class="address">NEW CARLTON TX 77002-4410</var></p>
 <h4>Proposed Amount Due: $3,118.00</h4>
 <p>The income reported to us by others does not match your Form 1040. If you agree, sign the Response Form. Both spouses must sign.</p>
 <table>

@@ -1,6 +1,7 @@
 import type { Candidate, ValueKind } from '../candidate';
 import type { LabelFinder, NumberLabel } from '../labels/findLabel';
 import type { PageLayout } from '../text/layout';
+import { isCommonWord } from '../text/nameWords';
 import type { NumberRun } from '../text/numberRuns';
 import { getSpanText } from '../text/spans';
 import { countDigits, Gap } from '../text/tokens';
@@ -23,8 +24,10 @@ function fitsLabel(value: string, kind: ValueKind, isExplicit: boolean): boolean
 function findPrefixedLabel({ tokens }: PageLayout, run: NumberRun, findLabel: LabelFinder) {
   const prefix = tokens[run.tokenIndex - 1];
   const hasPrefix = tokens[run.tokenIndex].gap === Gap.Space && /^[A-Z]{1,4}$/.test(prefix.text);
-  const label = hasPrefix ? findLabel(run.tokenIndex - 1) : undefined;
-  return label?.kind ? { label, charStart: prefix.charStart } : undefined;
+  if (!hasPrefix) return undefined;
+  const label = findLabel(run.tokenIndex - 1);
+  const isFirstGroup = !label && run.groups.length > 1 && !isCommonWord(prefix.key);
+  return label?.kind || isFirstGroup ? { label, charStart: prefix.charStart } : undefined;
 }
 
 export type LabelledRun = NumberRun & { label?: NumberLabel };

@@ -14,7 +14,7 @@ const KIND_BY_SHAPE: [RegExp, ValueKind][] = [
 ];
 const MAX_SHAPE_LENGTH = 32;
 const ROUND_NUMBER = /^[1-9]\d{0,3}000(?:000)?$|^[1-9]\d{3}00$/;
-const MIN_SPACED_DIGIT_COUNT = 9;
+const MIN_SPACED_DIGIT_COUNT = 8;
 
 function hasProductCheckDigit(value: string): boolean {
   if (!/^\d{12,13}$/.test(value)) return false;

@@ -22,11 +22,13 @@ export type TokenScores = {
 export type Tag = ValueKind & { minPrivacy?: number };
 
 /** Set for recall: a miss costs more than a needless box. */
-const THRESHOLD = 0.12;
+const THRESHOLD = 0.045;
 /** For a value made only of common words, which propagation would repeat across the batch. */
-const COMMON_WORD_THRESHOLD = 0.4;
-/** For a capitalized word that touches a value, or that is part of a name elsewhere on the page. */
-const EXTENSION_THRESHOLD = 0.04;
+const COMMON_WORD_THRESHOLD = 0.2;
+/** For a capitalized word that touches a value, is possessive, or is in another name on the page. */
+const EXTENSION_THRESHOLD = 0.02;
+/** For "Judge" or "Miss" before a name, which is seldom a given name. */
+const TITLE_THRESHOLD = 0.8;
 
 /** A full stop after another word of three or more letters ends a sentence, and so a value. */
 const ABBREVIATIONS = createWordSet(`
@@ -72,9 +74,10 @@ function findRanges(layout: PageLayout, scores: TokenScores): Range[] {
 }
 
 function isConfident(tokens: Token[], scores: TokenScores, index: number): boolean {
-  const { key } = tokens[index];
-  const isOrdinary = key.length === 1 || isCommonWord(key);
-  return scores.privacy[index] >= (isOrdinary ? COMMON_WORD_THRESHOLD : THRESHOLD);
+  const { key, text } = tokens[index];
+  if (key.length === 1 || isCommonWord(key)) return scores.privacy[index] >= COMMON_WORD_THRESHOLD;
+  const isPossessive = isCapitalized(text) && tokens[index + 1]?.key === "'";
+  return scores.privacy[index] >= (isPossessive ? EXTENSION_THRESHOLD : THRESHOLD);
 }
 
 function isPossessiveEnding(tokens: Token[], index: number): boolean {
@@ -82,9 +85,12 @@ function isPossessiveEnding(tokens: Token[], index: number): boolean {
 }
 
 function trimRange(tokens: Token[], scores: TokenScores, { first, last }: Range): Range {
-  const isTitle = (index: number) =>
-    NAME_TITLES.has(tokens[index].key) && scores.privacy[index] < 0.8;
-  while (first <= last && (!tokens[first].isAlphanumeric || isTitle(first))) first++;
+  const isLeadIn = (index: number) => {
+    const { key } = tokens[index];
+    if (NAME_TITLES.has(key)) return scores.privacy[index] < TITLE_THRESHOLD;
+    return index < last && isCommonWord(key) && scores.privacy[index] < THRESHOLD;
+  };
+  while (first <= last && (!tokens[first].isAlphanumeric || isLeadIn(first))) first++;
   while (first <= last && (!tokens[last].isAlphanumeric || isPossessiveEnding(tokens, last)))
     last--;
   return { first, last };

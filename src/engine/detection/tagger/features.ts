@@ -1,11 +1,11 @@
-import type { Cell, PageLayout } from '../text/layout';
+import { type Cell, type PageLayout, startsParagraph } from '../text/layout';
 import type { Token } from '../text/tokens';
-import { hashWord, type Lexicon, LEXICON_FIELD_BITS, LEXICON_FIELDS } from './lexicon';
+import { hashWord, type Lexicon, LEXICON_ENTRY_LENGTH } from './lexicon';
 
 /**
  * The taggers' input, for the app and for training. A change here needs retrained models.
  *
- * A form is a distinct token text. Its row is: word hash, letter case, lexicon fields, characters.
+ * A form is a distinct token text. Its row is: word hash, letter case, lexicon entry, characters.
  * A token's row is: form index, gap, then the token ranges of the cell above, of the column's
  * header and of the cell below.
  */
@@ -13,10 +13,11 @@ export type Features = { forms: Int32Array; tokens: Int32Array };
 
 const PREFIX_LENGTH = 8;
 const SUFFIX_LENGTH = 6;
-const CHARACTER_OFFSET = 2 + LEXICON_FIELDS.length;
+const CHARACTER_OFFSET = 2 + LEXICON_ENTRY_LENGTH;
 export const FORM_FEATURE_COUNT = CHARACTER_OFFSET + PREFIX_LENGTH + SUFFIX_LENGTH;
 export const TOKEN_FEATURE_COUNT = 8;
 const FIRST_TOKEN_GAP = 4;
+const PARAGRAPH_GAP = 5;
 const ASCII_END = 127;
 
 function classifyLetterCase({ text, isAlphanumeric }: Token): number {
@@ -34,9 +35,7 @@ function encodeForm(token: Token, lexicon: Lexicon, rows: Int32Array, offset: nu
   rows[offset] = hash;
   const hasAccent = token.key !== token.text.toLowerCase();
   rows[offset + 1] = classifyLetterCase(token) + (hasAccent ? 8 : 0);
-  for (let fields = lexicon(hash), index = 2; fields !== 0; fields >>>= LEXICON_FIELD_BITS) {
-    rows[offset + index++] = fields & ((1 << LEXICON_FIELD_BITS) - 1);
-  }
+  rows.set(lexicon(hash) ?? [], offset + 2);
   const isLong = key.length > PREFIX_LENGTH + SUFFIX_LENGTH;
   const characters = isLong ? key.slice(0, PREFIX_LENGTH) + key.slice(-SUFFIX_LENGTH) : key;
   for (let index = 0; index < characters.length; index++) {
@@ -73,7 +72,8 @@ export function encodeFeatures(
     const offset = (index - start) * TOKEN_FEATURE_COUNT;
     const cell = layout.cellOfToken[index];
     tokens[offset] = formIndex;
-    tokens[offset + 1] = index === 0 ? FIRST_TOKEN_GAP : token.gap;
+    const gap = startsParagraph(layout, index) ? PARAGRAPH_GAP : token.gap;
+    tokens[offset + 1] = index === 0 ? FIRST_TOKEN_GAP : gap;
     writeRange(cell.above, offset + 2);
     writeRange(cell.header, offset + 4);
     writeRange(cell.below, offset + 6);

@@ -1,21 +1,13 @@
 import type { InferenceRuntime } from '../../runtime/inference';
 
-/** What word lists say of a word. Each field is a code from 0 to 15, and 0 means "not listed". */
-export const LEXICON_FIELDS = [
-  'lowerFrequency',
-  'titleFrequency',
-  'titleRatio',
-  'upperRatio',
-  'givenName',
-  'surname',
-  'wordLists',
-  'wordClass',
-] as const;
+/**
+ * An entry says what word lists and word vectors know of a word. Only the models read its bytes,
+ * which training/entity/build_lexicon.py defines.
+ */
+export const LEXICON_ENTRY_LENGTH = 12;
 
-export const LEXICON_FIELD_BITS = 4;
-
-/** Returns the fields of the word with `hash`, packed from the lowest bits up. */
-export type Lexicon = (hash: number) => number;
+/** Returns the entry of the word with `hash`. */
+export type Lexicon = (hash: number) => Uint8Array | undefined;
 
 /** FNV-1a, cut to 31 bits so that it fits an int32 tensor. */
 export function hashWord(key: string): number {
@@ -26,19 +18,21 @@ export function hashWord(key: string): number {
   return hash >>> 1;
 }
 
-/** `bytes` holds little-endian uint32 values: the sorted word hashes, then their packed fields. */
+/** `bytes` holds the sorted word hashes as little-endian uint32 values, then their entries. */
 export function parseLexicon(bytes: Uint8Array): Lexicon {
-  const table = new Uint32Array(new Uint8Array(bytes).buffer);
-  const wordCount = table.length / 2;
+  const wordCount = bytes.length / (Uint32Array.BYTES_PER_ELEMENT + LEXICON_ENTRY_LENGTH);
+  const entriesOffset = wordCount * Uint32Array.BYTES_PER_ELEMENT;
+  const hashes = new Uint32Array(new Uint8Array(bytes.subarray(0, entriesOffset)).buffer);
   return (hash) => {
     let low = 0;
     let high = wordCount - 1;
     while (low < high) {
       const middle = (low + high) >> 1;
-      if (table[middle] < hash) low = middle + 1;
+      if (hashes[middle] < hash) low = middle + 1;
       else high = middle;
     }
-    return table[low] === hash ? table[wordCount + low] : 0;
+    const offset = entriesOffset + low * LEXICON_ENTRY_LENGTH;
+    return hashes[low] === hash ? bytes.subarray(offset, offset + LEXICON_ENTRY_LENGTH) : undefined;
   };
 }
 

@@ -18,6 +18,7 @@ const HEADING_OR_FOOTER =
   /^\(?(?:Fo[rm]{1,2}m? (?:\d{3}|W-?\d)|Rev\. |Cat\. No|Part [IVl]{1,3}\b|For (?:Privacy|Paperwork|Disclosure)\b)/;
 const BOX_OR_FORM_NUMBER = /^(?:\d\d?[a-z]?|10[469]\d|1120|\p{L})$/u;
 const ADDRESS_SHAPE = /\bO\.? Box \d|^\d.* Street\b/i;
+const FORM_TITLE = /^\d{3,4} (?:Depart\w+|U\.?S)$/i;
 const DEADLINE_PREFIX = /(?:\b(?:before|after|through)|Jan\. 1 ?-) ?$/;
 
 function isFormWord(word: string): boolean {
@@ -40,6 +41,7 @@ export function isPrintedValue(text: string, candidate: Candidate): boolean {
   if (candidate.type === 'date') return DEADLINE_PREFIX.test(getTextBefore(text, candidate, 10));
   if (candidate.type !== 'name' && candidate.type !== 'address') return false;
   if (ADDRESS_SHAPE.test(value)) return false;
+  if (FORM_TITLE.test(value)) return true;
   const words = value.match(/[\p{L}\d]+/gu) ?? [];
   return words.every((word) => isFormWord(word) || BOX_OR_FORM_NUMBER.test(word));
 }
