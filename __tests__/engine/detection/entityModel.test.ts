@@ -47,6 +47,13 @@ describe('the bundled model', () => {
     expect(await detectValues(text, models)).toEqual(['name: Priya Raman']);
   });
 
+  it('leaves the label between two values readable', async () => {
+    expect(await detectValues('Name Sunny Abernathy Birthdate 9-30-1962', models)).toEqual([
+      'name: Sunny Abernathy',
+      'birth_date: 9-30-1962',
+    ]);
+  });
+
   it('finds a name far into a long text', async () => {
     const text = `${'The rent is due each month. '.repeat(700)}Ask Imogen Thackeray about it.`;
     expect(await detectValues(text, models)).toEqual(['name: Imogen Thackeray']);

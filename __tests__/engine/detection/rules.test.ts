@@ -140,6 +140,11 @@ it('finds the routing and account fields of a MICR line', async () => {
   ]);
 });
 
+it('covers every group of a MICR line whose symbols OCR misread', async () => {
+  const values = await detectValues(':211691185: 4402 118 907 1042');
+  expect(values.join('').replace(/\D/g, '')).toBe('21169118544021189071042');
+});
+
 it('finds an SSN in comb boxes', async () => {
   expect(await detectValues('5 1 2 | 4 4 | 9 0 8 7')).toEqual(['ssn: 5 1 2 | 4 4 | 9 0 8 7']);
 });

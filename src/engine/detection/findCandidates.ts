@@ -11,7 +11,7 @@ import { detectLabelledNumbers, labelNumberRuns } from './rules/labelledNumber';
 import { detectOnlineIdentifiers } from './rules/onlineIdentifier';
 import { detectPhones } from './rules/phone';
 import { detectBareSsns, detectSsns } from './rules/ssn';
-import { detectUnlabelledNumbers } from './rules/unlabelledNumber';
+import { detectAdjacentGroups, detectUnlabelledNumbers } from './rules/unlabelledNumber';
 import type { TaxFormAnalysis } from './taxForms/analyzeTaxForm';
 import type { PageLayout } from './text/layout';
 import { findNumberRuns } from './text/numberRuns';
@@ -88,6 +88,7 @@ export function findCandidates(
     ...labelled,
     ...detectBareSsns(layout),
     ...unlabelled,
+    ...detectAdjacentGroups(layout, runs, ruleCandidates),
     ...joinCandidates(text, names),
     ...fieldValues,
   ];

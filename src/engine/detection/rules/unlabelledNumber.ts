@@ -1,8 +1,9 @@
 import type { TextSpan } from '../../../types/page';
-import type { Candidate, ValueKind } from '../candidate';
+import { type Candidate, joinCandidates, type ValueKind } from '../candidate';
 import type { NumberLabel } from '../labels/findLabel';
 import type { PageLayout } from '../text/layout';
-import { getSpanText } from '../text/spans';
+import { DIGIT_GROUP } from '../text/numberRuns';
+import { getSpanText, overlapsAny } from '../text/spans';
 import { countDigits } from '../text/tokens';
 import type { LabelledRun } from './labelledNumber';
 import { isPublicNumber } from './publicNumber';
@@ -46,6 +47,29 @@ function classifyNumber(value: string): ValueKind | undefined {
   const isCode =
     /[A-Z]/.test(value) && digitCount >= 4 && value.length >= 6 && !/[A-Z]{5}/.test(value);
   return isCode || digitCount >= 6 ? { type: 'other' } : undefined;
+}
+
+/**
+ * Finds the digit groups that one space separates from a number of the sorted `found`. A rule can
+ * match only part of a long number, as on a cheque's bottom line.
+ */
+export function detectAdjacentGroups(
+  { text }: PageLayout,
+  runs: LabelledRun[],
+  found: Candidate[],
+): Candidate[] {
+  const numbers = found.filter(({ type }) => type !== 'date' && type !== 'email');
+  const isFound = (offset: number) =>
+    overlapsAny(numbers, { charStart: offset, charEnd: offset + 1 });
+  const touchesNumber = (run: LabelledRun) =>
+    overlapsAny(numbers, run) ||
+    (text[run.charStart - 1] === ' ' && isFound(run.charStart - 2)) ||
+    (text[run.charEnd] === ' ' && isFound(run.charEnd + 1));
+  const groups = runs
+    .filter((run) => run.label?.kind !== null && touchesNumber(run))
+    .flatMap((run) => run.groups.filter((group) => DIGIT_GROUP.test(getSpanText(text, group))))
+    .map((group): Candidate => ({ type: 'other', ...group }));
+  return joinCandidates(text, groups, /^ $/);
 }
 
 /** Finds long numbers and codes that nothing marks as public. */

@@ -34,6 +34,10 @@ const TITLE_THRESHOLD = 0.8;
 const ABBREVIATIONS = createWordSet(`
   apt ave bldg blvd bros cir corp dept expy fwy hwy inc ltd mrs pkwy rte spc ste ter trl`);
 
+/** On a form these stand between two values, with nothing but a space on either side. */
+const FIELD_LABELS = createWordSet(`
+  birthdate dob ssn mrn zip phone telephone fax email relationship acct iban invoice cashier`);
+
 type Range = { first: number; last: number };
 
 function followsSentenceEnd(tokens: Token[], index: number): boolean {
@@ -64,6 +68,7 @@ function findRanges(layout: PageLayout, scores: TokenScores): Range[] {
     const isPrivate =
       scores.privacy[index] >= EXTENSION_THRESHOLD &&
       (!token.isAlphanumeric || isCapitalized(token.text) || isConfident(tokens, scores, index)) &&
+      !FIELD_LABELS.has(token.key) &&
       !overlapsAny(amounts, token) &&
       !overlapsAny(publicTerms, token);
     if (!isPrivate) current = undefined;

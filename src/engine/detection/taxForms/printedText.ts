@@ -18,7 +18,7 @@ const HEADING_OR_FOOTER =
   /^\(?(?:Fo[rm]{1,2}m? (?:\d{3}|W-?\d)|Rev\. |Cat\. No|Part [IVl]{1,3}\b|For (?:Privacy|Paperwork|Disclosure)\b)/;
 const BOX_OR_FORM_NUMBER = /^(?:\d\d?[a-z]?|10[469]\d|1120|\p{L})$/u;
 const ADDRESS_SHAPE = /\bO\.? Box \d|^\d.* Street\b/i;
-const FORM_TITLE = /^\d{3,4} (?:Depart\w+|U\.?S)$/i;
+const FORM_TITLE = /^\d{3,4} (?:Depart\w+|U\.?S)$|^Fo[rmn]{1,3} \d{3,4}$/i;
 const DEADLINE_PREFIX = /(?:\b(?:before|after|through)|Jan\. 1 ?-) ?$/;
 
 function isFormWord(word: string): boolean {

@@ -11,7 +11,8 @@ export type NumberRun = TextSpan & {
 };
 
 const MASK = /^(?:[*•●·]|[Xx]+)$/;
-const DIGIT_GROUP = /^(?!(?:19|20)\d\d)\d{3,4}$/;
+/** A part of a long number, and not a year. */
+export const DIGIT_GROUP = /^(?!(?:19|20)\d\d$)\d{3,5}$/;
 const NUMBER_MARKER = /(?:\bno\.|\bnumber|\bid|#):? ?$/i;
 const CONNECTORS = createWordSet('- / . : _ |');
 const NOT_PREFIXES = createWordSet(`
