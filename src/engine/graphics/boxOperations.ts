@@ -1,7 +1,7 @@
 import type { Box } from '../../types/geometry';
 import { getEnclosingBox } from '../redaction/boxGeometry';
 
-const WHOLE_PAGE: Box = { x: 0, y: 0, w: 1, h: 1 };
+export const WHOLE_PAGE: Box = { x: 0, y: 0, w: 1, h: 1 };
 
 /** Below this, in fractions of the page, a box is a rounding error. */
 const MIN_SIDE = 1e-6;

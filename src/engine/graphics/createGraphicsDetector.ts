@@ -5,12 +5,12 @@ import type { PageText } from '../../types/page';
 import type { ImagingRuntime } from '../imaging/imagingRuntime';
 import type { GrayPageReader } from '../recognition/grayPage';
 import { rotateBox, rotateImage, toRotation } from '../recognition/orientation';
-import { getWeightedQuantile } from '../recognition/statistics';
+import { getWeightedQuantile, sumValues } from '../recognition/statistics';
 import { clampValue } from '../redaction/boxGeometry';
 import { isUncertainWord } from '../review/readability';
 import { yieldToEventLoop } from '../runtime/scheduling';
 import { findBarcodes } from './barcodes';
-import { mergeOverlappingBoxes, scaleBox } from './boxOperations';
+import { mergeOverlappingBoxes, scaleBox, WHOLE_PAGE } from './boxOperations';
 import { createFaceFinder } from './faceFinder';
 import type { GraphicsDetector, PageGraphics } from './graphicsDetector';
 import { sparePrintedWords } from './printedWords';
@@ -26,7 +26,8 @@ const MIN_PIXEL_COUNT = 650_000;
 const MAX_PIXEL_COUNT = 3_000_000;
 const MAX_SCALE = 1.5;
 const OVERVIEW_REDUCTION = 4;
-const PICTURE_LIMITS = { minCellCount: 40, minProbability: 0.5 };
+const PICTURE_LIMITS = { minCellCount: 60, minProbability: 0.55 };
+const MIN_PHOTOGRAPH_SHARE = 0.3;
 const PICTURE_CONTEXT_SCALE = 1.5;
 
 /** Brings the page's text to the size that the segmenter reads best, within its pixel budget. */
@@ -53,7 +54,10 @@ function findPictures(segmentations: Segmentation[]): Box[] {
       getRegionBox(segmentation, region, 1),
     ),
   );
-  return mergeOverlappingBoxes(boxes).map((box) => scaleBox(box, PICTURE_CONTEXT_SCALE));
+  const pictures = mergeOverlappingBoxes(boxes).map((box) => scaleBox(box, PICTURE_CONTEXT_SCALE));
+  // Of a page that is one photograph, the segmenter marks only parts.
+  const isPhotograph = sumValues(pictures, ({ w, h }) => w * h) > MIN_PHOTOGRAPH_SHARE;
+  return isPhotograph ? [...pictures, WHOLE_PAGE] : pictures;
 }
 
 /** Each model loads at its first use. */

@@ -16,7 +16,8 @@ import { scaleBox } from './boxOperations';
 export type FaceFinder = (image: SkImage, region: Box) => Promise<Box[]>;
 
 const ROTATIONS: Rotation[] = [0, 90, 270, 180];
-const MIN_SCORE = 0.35;
+const MIN_UPRIGHT_SCORE = 0.35;
+const MIN_TURNED_SCORE = 0.6;
 /** The model's box runs from the brows to the chin. */
 const HEAD_SCALE = 1.3;
 const HEAD_RISE = 0.12;
@@ -62,11 +63,11 @@ export function createFaceFinder({ skia, inference }: ImagingRuntime): FaceFinde
     );
   });
 
-  async function findUprightHeads(image: SkImage): Promise<Box[]> {
+  async function findUprightHeads(image: SkImage, minScore: number): Promise<Box[]> {
     const candidates = await scoreCandidates(await loadModel(), readPixelTensor(image));
     const heads: Box[] = [];
     for (let offset = 0; offset < candidates.length; offset += 5) {
-      if (candidates[offset + 4] < MIN_SCORE) continue;
+      if (candidates[offset + 4] < minScore) continue;
       const [x, y, w, h] = candidates.subarray(offset, offset + 4);
       heads.push(scaleBox({ x: x - w / 2, y: y - h * (0.5 + HEAD_RISE), w, h }, HEAD_SCALE));
     }
@@ -79,7 +80,10 @@ export function createFaceFinder({ skia, inference }: ImagingRuntime): FaceFinde
       for (const rotation of ROTATIONS) {
         const upright =
           rotation === 0 ? crop : track(rotateImage(skia, crop, toRotation(-rotation)));
-        const heads = (await findUprightHeads(upright)).map((head) => rotateBox(head, rotation));
+        const minScore = rotation === 0 ? MIN_UPRIGHT_SCORE : MIN_TURNED_SCORE;
+        const heads = (await findUprightHeads(upright, minScore)).map((head) =>
+          rotateBox(head, rotation),
+        );
         if (heads.length === 0) continue;
         return heads.map(({ x, y, w, h }) => ({
           x: region.x + x * region.w,

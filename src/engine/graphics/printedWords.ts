@@ -3,11 +3,12 @@ import type { PageText, Word } from '../../types/page';
 import { findAmounts } from '../detection/text/amounts';
 import { isUncertainWord } from '../review/readability';
 import { isOverlapping, scaleBox, subtractBox } from './boxOperations';
-import { getBoxRuns, getMeanProbability, type Segmentation } from './segmentation';
+import { countCells, getBoxRuns, getMeanProbability, type Segmentation } from './segmentation';
 
-/** Mean probabilities within a word's box. */
-const MAX_HANDWRITING_SHARE = 0.22;
-const MIN_PRINT_SHARE = 0.15;
+const MAX_CROSSED_CELL_COUNT = 4;
+const MIN_PRINT_PROBABILITY = 0.2;
+/** Shares of a word's height. */
+const CORE_HEIGHT_SHARE = 0.6;
 const SPARED_HEIGHT_SHARE = 0.8;
 const MAX_PUNCTUATION_COUNT = 2;
 
@@ -20,10 +21,12 @@ export function isAmount({ text }: PageText, { charStart, charEnd }: Word): bool
 /** Cuts out of `box` its amounts, and the print that no pen stroke crosses, such as a label. */
 export function sparePrintedWords(segmentation: Segmentation, pageText: PageText, box: Box): Box[] {
   function isClearPrint(word: Word): boolean {
-    const runs = getBoxRuns(segmentation, word.box);
+    const runs = getBoxRuns(segmentation, scaleBox(word.box, 1, CORE_HEIGHT_SHARE));
+    const crossedCellCount =
+      getMeanProbability(segmentation, 'handwriting', runs) * countCells(runs);
     return (
-      getMeanProbability(segmentation, 'print', runs) >= MIN_PRINT_SHARE &&
-      getMeanProbability(segmentation, 'handwriting', runs) <= MAX_HANDWRITING_SHARE
+      getMeanProbability(segmentation, 'print', runs) >= MIN_PRINT_PROBABILITY &&
+      crossedCellCount <= MAX_CROSSED_CELL_COUNT
     );
   }
   return pageText.words

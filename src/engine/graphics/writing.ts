@@ -20,8 +20,8 @@ const PRINT_LIMITS = { minCellCount: 14, minProbability: 0.6 };
 const MIN_SIGNATURE_PROBABILITY = 0.45;
 const MIN_LABELLED_SIGNATURE_PROBABILITY = 0.15;
 const SIGNATURE_LABEL = /^\W*(?:sign(?:atures?|ed)?|initials?|sincerely|regards|yours|witness)\b/i;
-/** A checked box or a bullet is about as wide as it is high. */
-const MIN_LINE_ASPECT_RATIO = 1.7;
+/** A checked box, a bullet or a line number is shorter than this. */
+const MIN_LINE_ASPECT_RATIO = 2.5;
 const MIN_FIELD_CELL_COUNT = 8;
 /** Distances in cells. The mask of a stroke is wider than its ink, and a thin tail fades out of it. */
 const WORD_MARGIN = 1;
