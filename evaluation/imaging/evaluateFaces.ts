@@ -13,16 +13,16 @@ import type { Outcome } from './report';
 
 /** The sample's number and the center of a face in its pixels. */
 export const PORTRAITS = [
-  [3, 672, 456],
-  [3, 1200, 356],
-  [3, 1600, 436],
+  [3, 672, 496],
+  [3, 1162, 376],
+  [3, 1582, 472],
   [5, 860, 220],
   [5, 1184, 340],
   [5, 476, 1044],
-  [6, 344, 632],
-  [6, 820, 516],
+  [6, 338, 668],
+  [6, 770, 516],
   [6, 1268, 468],
-  [6, 1696, 424],
+  [6, 1578, 446],
 ];
 const PORTRAIT_SIZE = { width: 330, height: 420 };
 const CARD = { x: 0, y: 0, width: 1010, height: 640 };

@@ -6,19 +6,20 @@ import {
   countCells,
   eraseBoxes,
   findRegions,
-  getBoxRuns,
+  getBoxProbability,
   getMeanProbability,
   getRegionBox,
   type Segmentation,
 } from './segmentation';
 
-const DETAIL_LIMITS = { minCellCount: 10, minProbability: 0.4 };
+const DETAIL_LIMITS = { minCellCount: 10, minProbability: 0.52 };
 const OVERVIEW_LIMITS = { minCellCount: 30, minProbability: 0.7 };
+const MIN_FOUND_PROBABILITY = 0.5;
 /** Heavy or smudged print resembles a code, so a region in which words were read needs more. */
 const MIN_PROBABILITY_OVER_WORDS = 0.8;
 const MIN_WORD_LENGTH = 3;
 /** From afar, so does dense text. */
-const MAX_PRINT_SHARE = 0.1;
+const MAX_PRINT_PROBABILITY = 0.1;
 /** In cells. A single row of pixels is enough to decode a linear barcode. */
 const MARGIN = 1;
 
@@ -37,9 +38,9 @@ export function findBarcodes(detail: Segmentation, overview: Segmentation, words
   const largeBoxes = findRegions(overview, 'barcode', OVERVIEW_LIMITS)
     .map((region) => getRegionBox(overview, region, MARGIN / 2))
     .filter((box) => {
-      const runs = getBoxRuns(detail, scaleBox(box, 0.6));
-      const isFoundInDetail = getMeanProbability(detail, 'barcode', runs) > 0.4;
-      return !isFoundInDetail && getMeanProbability(detail, 'print', runs) < MAX_PRINT_SHARE;
+      const core = scaleBox(box, 0.6);
+      const isFoundInDetail = getBoxProbability(detail, 'barcode', core) > MIN_FOUND_PROBABILITY;
+      return !isFoundInDetail && getBoxProbability(detail, 'print', core) < MAX_PRINT_PROBABILITY;
     });
   return mergeOverlappingBoxes([...boxes, ...largeBoxes]);
 }

@@ -5,16 +5,16 @@ import type { PageText } from '../../types/page';
 import type { ImagingRuntime } from '../imaging/imagingRuntime';
 import type { GrayPageReader } from '../recognition/grayPage';
 import { rotateBox, rotateImage, toRotation } from '../recognition/orientation';
-import { getWeightedQuantile, sumValues } from '../recognition/statistics';
+import { getWeightedQuantile } from '../recognition/statistics';
 import { clampValue } from '../redaction/boxGeometry';
 import { isUncertainWord } from '../review/readability';
 import { yieldToEventLoop } from '../runtime/scheduling';
 import { findBarcodes } from './barcodes';
-import { mergeOverlappingBoxes, scaleBox, WHOLE_PAGE } from './boxOperations';
+import { mergeOverlappingBoxes } from './boxOperations';
 import { createFaceFinder } from './faceFinder';
 import type { GraphicsDetector, PageGraphics } from './graphicsDetector';
+import { findPictures, isInPicture } from './pictures';
 import { sparePrintedWords } from './printedWords';
-import { findRegions, getRegionBox, type Segmentation } from './segmentation';
 import { createSegmenter } from './segmenter';
 import { findSignatures, findUnreadInk, getUncoveredBoxes, hasInkInBox } from './writing';
 
@@ -26,9 +26,6 @@ const MIN_PIXEL_COUNT = 650_000;
 const MAX_PIXEL_COUNT = 3_000_000;
 const MAX_SCALE = 1.5;
 const OVERVIEW_REDUCTION = 4;
-const PICTURE_LIMITS = { minCellCount: 60, minProbability: 0.55 };
-const MIN_PHOTOGRAPH_SHARE = 0.3;
-const PICTURE_CONTEXT_SCALE = 1.5;
 
 /** Brings the page's text to the size that the segmenter reads best, within its pixel budget. */
 function chooseScale({ width, height }: Size, { words }: PageText): number {
@@ -48,18 +45,6 @@ function chooseScale({ width, height }: Size, { words }: PageText): number {
     : minScale;
 }
 
-function findPictures(segmentations: Segmentation[]): Box[] {
-  const boxes = segmentations.flatMap((segmentation) =>
-    findRegions(segmentation, 'picture', PICTURE_LIMITS).map((region) =>
-      getRegionBox(segmentation, region, 1),
-    ),
-  );
-  const pictures = mergeOverlappingBoxes(boxes).map((box) => scaleBox(box, PICTURE_CONTEXT_SCALE));
-  // Of a page that is one photograph, the segmenter marks only parts.
-  const isPhotograph = sumValues(pictures, ({ w, h }) => w * h) > MIN_PHOTOGRAPH_SHARE;
-  return isPhotograph ? [...pictures, WHOLE_PAGE] : pictures;
-}
-
 /** Each model loads at its first use. */
 export function createGraphicsDetector(dependencies: GraphicsDependencies): GraphicsDetector {
   const segmentPage = createSegmenter(dependencies.inference);
@@ -71,10 +56,12 @@ export function createGraphicsDetector(dependencies: GraphicsDependencies): Grap
     const detail = await segmentPage(page, scale);
     const overview = await segmentPage(page, scale / OVERVIEW_REDUCTION);
     const heads: Box[] = [];
-    for (const picture of findPictures([detail, overview])) {
+    for (const picture of findPictures(detail, overview)) {
       heads.push(...(await findFaces(image, picture)));
     }
-    const faces = mergeOverlappingBoxes(heads);
+    const faces = mergeOverlappingBoxes(
+      heads.filter((head) => isInPicture(detail, overview, head)),
+    );
     const barcodes = findBarcodes(detail, overview, pageText.words);
     const signatures = findSignatures(detail, pageText);
     const unreadInk = findUnreadInk(detail, pageText);

@@ -17,7 +17,7 @@ export type FaceFinder = (image: SkImage, region: Box) => Promise<Box[]>;
 
 const ROTATIONS: Rotation[] = [0, 90, 270, 180];
 const MIN_UPRIGHT_SCORE = 0.35;
-const MIN_TURNED_SCORE = 0.6;
+const MIN_TURNED_SCORE = 0.5;
 /** The model's box runs from the brows to the chin. */
 const HEAD_SCALE = 1.3;
 const HEAD_RISE = 0.12;
@@ -77,21 +77,21 @@ export function createFaceFinder({ skia, inference }: ImagingRuntime): FaceFinde
   return (image, region) =>
     withDisposalScope(async (track) => {
       const crop = track(cropRegion(skia, image, region));
+      const heads: Box[] = [];
       for (const rotation of ROTATIONS) {
         const upright =
           rotation === 0 ? crop : track(rotateImage(skia, crop, toRotation(-rotation)));
-        const minScore = rotation === 0 ? MIN_UPRIGHT_SCORE : MIN_TURNED_SCORE;
-        const heads = (await findUprightHeads(upright, minScore)).map((head) =>
-          rotateBox(head, rotation),
+        const boxes = await findUprightHeads(
+          upright,
+          rotation === 0 ? MIN_UPRIGHT_SCORE : MIN_TURNED_SCORE,
         );
-        if (heads.length === 0) continue;
-        return heads.map(({ x, y, w, h }) => ({
-          x: region.x + x * region.w,
-          y: region.y + y * region.h,
-          w: w * region.w,
-          h: h * region.h,
-        }));
+        heads.push(...boxes.map((box) => rotateBox(box, rotation)));
       }
-      return [];
+      return heads.map(({ x, y, w, h }) => ({
+        x: region.x + x * region.w,
+        y: region.y + y * region.h,
+        w: w * region.w,
+        h: h * region.h,
+      }));
     });
 }

@@ -83,6 +83,14 @@ export function getBoxRuns({ width, height }: Size, box: Box, margin = 0): Run[]
   return Array.from({ length: bottom - top }, (_, index) => ({ row: top + index, start, end }));
 }
 
+export function getBoxProbability(
+  segmentation: Segmentation,
+  graphicClass: GraphicClass,
+  box: Box,
+): number {
+  return getMeanProbability(segmentation, graphicClass, getBoxRuns(segmentation, box));
+}
+
 /** Returns `runs` without the cells within `margin` cells of `boxes`. */
 export function eraseBoxes(grid: Size, runs: Run[], boxes: Box[], margin: number): Run[] {
   if (runs.length === 0) return runs;

@@ -2,7 +2,7 @@ import { type GrayPage, selectLevel } from '../recognition/grayPage';
 import { getEnclosingBox } from '../redaction/boxGeometry';
 import type { InferenceRuntime, ModelSession, Tensor } from '../runtime/inference';
 import { createModelLoader } from '../runtime/verifiedModel';
-import { getBoxRuns, getMeanProbability, type Segmentation } from './segmentation';
+import { getBoxProbability, type Segmentation } from './segmentation';
 
 /** Segments `page`, resized by `scale`. */
 export type Segmenter = (page: GrayPage, scale: number) => Promise<Segmentation>;
@@ -53,7 +53,7 @@ async function givesKnownAnswer(session: ModelSession): Promise<boolean> {
   const page = { width: side, height: side, levels: [{ image, scale: 1 }], inkedRegions };
   const result = await segmentPage(session, page, 1);
   const getProbability = (y: number): number =>
-    getMeanProbability(result, 'barcode', getBoxRuns(result, { x: 0, y, w: 1, h: 0.4 }));
+    getBoxProbability(result, 'barcode', { x: 0, y, w: 1, h: 0.4 });
   return result.runEdges.length > 0 && getProbability(0) > 0.7 && getProbability(0.6) < 0.1;
 }
 

@@ -14,7 +14,7 @@ import {
   type Segmentation,
 } from './segmentation';
 
-const SIGNATURE_LIMITS = { minCellCount: 14, minProbability: 0.45 };
+const SIGNATURE_LIMITS = { minCellCount: 32, minProbability: 0.45 };
 const HANDWRITING_LIMITS = { minCellCount: 14, minProbability: 0.65 };
 const PRINT_LIMITS = { minCellCount: 14, minProbability: 0.6 };
 const MIN_SIGNATURE_PROBABILITY = 0.45;
