@@ -6,6 +6,11 @@ test('decoding collapses repeats unless a blank separates them', () => {
   expect(words.map(({ text }) => text)).toEqual(['all', 'in']);
 });
 
+test('a space counts although the blank is slightly more probable', () => {
+  const words = decodeWords(createFrames(['a', { _: 0.55, ' ': 0.45 }, 'b']), WHOLE_LINE);
+  expect(words.map(({ text }) => text)).toEqual(['a', 'b']);
+});
+
 test("a text's probability sums over its alignments", () => {
   const frames = createFrames([
     { a: 0.5, _: 0.5 },

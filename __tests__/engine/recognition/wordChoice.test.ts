@@ -24,6 +24,10 @@ describe('checkSpelling', () => {
     expect(getCheckedText(['B', { 0: 0.6, O: 0.4 }, ...'AT', { 5: 0.6, S: 0.4 }])).toBe('B0AT5');
   });
 
+  test('an m becomes rn where that makes a known word', () => {
+    expect(getCheckedText([...'bo', { m: 0.9, r: 0.1 }, { _: 0.99, n: 0.01 }])).toBe('born');
+  });
+
   test('a small l that starts no word is a capital I', () => {
     expect(getCheckedText([{ l: 0.99, I: 0.01 }, ...'goe'])).toBe('Igoe');
   });

@@ -20,6 +20,8 @@ export type DecodedWord = LineWord & {
 };
 
 export const NEGLIGIBLE_PROBABILITY = 1e-6;
+/** A narrow space spreads its probability over frames in which the blank is best. */
+const MIN_SPACE_PROBABILITY = 0.3;
 
 export function getFrameIndex(frames: Frames, offset: number): number {
   const index = Math.round((offset - frames.start) / frames.step);
@@ -65,8 +67,12 @@ export function scoreText(frames: Frames, range: LineRange, text: string): numbe
 }
 
 /** Decodes greedily. A word reaches from the middle of its first character to that of its last. */
-export function decodeWords(frames: Frames, { start, end }: LineRange): DecodedWord[] {
-  const { bestClasses, accentClasses } = frames;
+export function decodeWords(
+  frames: Frames,
+  { start, end }: LineRange,
+  minSpaceProbability = MIN_SPACE_PROBABILITY,
+): DecodedWord[] {
+  const { probabilities, bestClasses, accentClasses } = frames;
   const words: DecodedWord[] = [];
   const endFrame = getFrameIndex(frames, end);
   let rangeStart = start;
@@ -92,10 +98,23 @@ export function decodeWords(frames: Frames, { start, end }: LineRange): DecodedW
   let previousClass = BLANK_CLASS;
   for (let frame = getFrameIndex(frames, start); frame < endFrame; frame++) {
     const bestClass = bestClasses[frame];
-    if (bestClass === SPACE_CLASS) finishWord(getFrameOffset(frames, frame + 1));
+    const isFaintSpace =
+      bestClass === BLANK_CLASS &&
+      probabilities[frame * CLASS_COUNT + SPACE_CLASS] > minSpaceProbability;
+    if (bestClass === SPACE_CLASS || isFaintSpace) finishWord(getFrameOffset(frames, frame + 1));
     else if (bestClass !== BLANK_CLASS && bestClass !== previousClass) characterFrames.push(frame);
     previousClass = bestClass;
   }
   finishWord(end);
   return words;
+}
+
+/** Stretches `parts` so that they cover `word` with no gap, and gives them its confidence. */
+export function divideWord(word: DecodedWord, parts: DecodedWord[]): DecodedWord[] {
+  return parts.map((part, index) => ({
+    ...part,
+    start: index === 0 ? word.start : part.range.start,
+    end: index === parts.length - 1 ? word.end : part.range.end,
+    confidence: word.confidence,
+  }));
 }

@@ -2,7 +2,7 @@ import { distance } from 'fastest-levenshtein';
 import type { Size } from '../../types/geometry';
 import type { TextLayerWord } from '../../types/page';
 import { normalizeTypography } from './alphabet';
-import { type DecodedWord, type Frames, scoreText } from './ctc';
+import { type DecodedWord, decodeWords, divideWord, type Frames, scoreText } from './ctc';
 import type { ReadLine } from './lineReader';
 import { getRangeBounds, joinTexts, locateOffset, type TextLine } from './textLine';
 
@@ -41,20 +41,29 @@ function verifyWord(word: DecodedWord, frames: Frames, layerText: string): Decod
   return distance(text, word.text) <= MAX_DISPUTED_EDIT_COUNT ? { ...word, layerText: text } : word;
 }
 
+/** Splits `word` as the layer does, if the reader saw at least a trace of each space. */
+function restoreSpaces(word: DecodedWord, frames: Frames, layerWords: LayerWord[]): DecodedWord[] {
+  if (layerWords.length < 2) return [word];
+  const parts = decodeWords(frames, word.range, MIN_LIKELIHOOD_RATIO);
+  const isSame = layerWords.every(({ text }, index) => text === parts[index]?.text);
+  return isSame ? divideWord(word, parts) : [word];
+}
+
 function verifyLine({ line, frames, words }: ReadLine, row: LayerWord[]): DecodedWord[] {
   const alignedWords = words.map((word) => findAlignedWords(line, word, row));
-  return words.map((word, index) => {
-    const layerText = joinTexts(alignedWords[index]);
+  return words.flatMap((word, index) => {
+    const layerWords = alignedWords[index];
+    const layerText = joinTexts(layerWords);
     // Widely spaced letters are one word of the layer and several of the reader.
-    const parts = words.filter((_, other) => alignedWords[other][0] === alignedWords[index][0]);
+    const parts = words.filter((_, other) => alignedWords[other][0] === layerWords[0]);
     return joinTexts(parts) === layerText
-      ? { ...word, confidence: 1 }
+      ? restoreSpaces({ ...word, confidence: 1 }, frames, layerWords)
       : verifyWord(word, frames, layerText);
   });
 }
 
 /**
- * Confirms and settles words with a PDF's own text. The layer adds no word and removes none, and
+ * Confirms and settles words with a PDF's own text. The layer adds no text and removes none, and
  * its spelling is taken only where the pixels fit it nearly as well as they fit the reader's.
  */
 export function applyTextLayer(

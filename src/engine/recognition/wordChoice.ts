@@ -1,4 +1,4 @@
-import { type DecodedWord, decodeWords, type Frames, scoreText } from './ctc';
+import { type DecodedWord, decodeWords, divideWord, type Frames, scoreText } from './ctc';
 import { findKnownWords, getTextPrior, isKnownWord } from './spelling';
 import { sumValues } from './statistics';
 import { joinTexts } from './textLine';
@@ -9,6 +9,7 @@ const MAX_AMBIGUOUS_CONFIDENCE = 0.98;
 const READER_FLOOR = 0.001;
 const REREADER_FLOOR = 0.003;
 const TEXT_LAYER_PRIOR = 30;
+const MIN_LOOKALIKE_PROBABILITY = 0.0005;
 /** A sans-serif font draws the two letters alike, and no word starts like this. */
 const CAPITAL_I_AS_L = /^\(?l(?:[cfgmnrsv][a-z]*[.,:]?)?$/;
 /** In cap heights. */
@@ -43,11 +44,20 @@ function getConfidence(text: string, probability: number): number {
   return (probability * weight) / (probability * weight + 1 - probability);
 }
 
-/** Prefers a known word where the reader's own output nearly allows it, as "rn" for "m". */
+/** Print can make "I" look like "l", and "rn" like "m", so the reader is often sure and wrong. */
+function replaceLookalikes({ text, range }: DecodedWord, frames: Frames): string {
+  if (CAPITAL_I_AS_L.test(text)) return text.replace('l', 'I');
+  const variant = text.replace(/\Bm/, 'rn');
+  const isLikelier = variant !== text && !isKnownWord(text) && isKnownWord(variant);
+  return isLikelier && scoreText(frames, range, variant) > MIN_LOOKALIKE_PROBABILITY
+    ? variant
+    : text;
+}
+
+/** Prefers a known word where the reader's own output nearly allows it. */
 export function checkSpelling(word: DecodedWord, frames: Frames): DecodedWord {
-  if (word.confidence < 1 && CAPITAL_I_AS_L.test(word.text)) {
-    return { ...word, text: word.text.replace('l', 'I') };
-  }
+  const replacement = word.confidence < 1 ? replaceLookalikes(word, frames) : word.text;
+  if (replacement !== word.text) return { ...word, text: replacement };
   if (word.confidence > MAX_AMBIGUOUS_CONFIDENCE || !isMostlyLetters(word.text)) return word;
   const getLikelihood = (text: string): number => scoreText(frames, word.range, text);
   const { text, share } = chooseText(
@@ -85,14 +95,8 @@ export function reconcileWord(word: DecodedWord, first: Frames, second: Frames):
   const confidence = share * getConfidence(text, 1 - doubt);
   if (text === word.text) return [{ ...word, confidence }];
 
-  const lastIndex = parts.length - 1;
   const start = Math.min(word.start, parts[0].start - HALF_CHARACTER_WIDTH);
-  const end = Math.max(word.end, parts[lastIndex].end + HALF_CHARACTER_WIDTH);
-  if (text !== secondText || isKnownWord(text)) return [{ text, start, end, range, confidence }];
-  return parts.map((part, index) => ({
-    ...part,
-    start: index === 0 ? start : part.range.start,
-    end: index === lastIndex ? end : part.range.end,
-    confidence,
-  }));
+  const end = Math.max(word.end, parts[parts.length - 1].end + HALF_CHARACTER_WIDTH);
+  const reread = { text, start, end, range, confidence };
+  return text === secondText && !isKnownWord(text) ? divideWord(reread, parts) : [reread];
 }
