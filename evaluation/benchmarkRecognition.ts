@@ -7,7 +7,9 @@ import { sumValues } from '../src/engine/recognition/statistics';
 import { analyzeFile, getCpuSeconds, loadEngineModels } from './runtime/fileRedaction';
 import { createNodeEngine, type NodeEngine } from './runtime/nodeEngine';
 
-type Timing = { capture: string; pageCount: number; seconds: number; tesseractSeconds: number };
+type InkoverTiming = { inputPath: string; capture: string; pageCount: number; seconds: number };
+
+type Timing = InkoverTiming & { tesseractSeconds: number };
 
 const TIMED_TESSERACT =
   'TIMEFORMAT="%U %S"; { time OMP_THREAD_LIMIT=1 tesseract "$0" "$1" 2> "$1.log"; } 2>&1';
@@ -31,14 +33,12 @@ async function timeTesseract(inputPath: string): Promise<number> {
   }
 }
 
-async function timeDocument(engine: NodeEngine, labelsPath: string): Promise<Timing> {
+async function timeInkover(engine: NodeEngine, labelsPath: string): Promise<InkoverTiming> {
   const { file, capture } = JSON.parse(await readFile(labelsPath, 'utf8'));
   const inputPath = path.join(path.dirname(labelsPath), file);
   const startSeconds = getCpuSeconds();
   const { pages } = await analyzeFile(engine, new Uint8Array(await readFile(inputPath)));
-  const seconds = getCpuSeconds() - startSeconds;
-  const tesseractSeconds = await timeTesseract(inputPath);
-  return { capture, pageCount: pages.length, seconds, tesseractSeconds };
+  return { inputPath, capture, pageCount: pages.length, seconds: getCpuSeconds() - startSeconds };
 }
 
 function formatRow(name: string, timings: Timing[]): string {
@@ -55,9 +55,14 @@ async function main(): Promise<void> {
   const labelNames = (await readdir(dataDirectory)).filter((name) => name.endsWith('.json'));
   const engine = await createNodeEngine();
   await loadEngineModels(engine);
-  const timings: Timing[] = [];
+  const inkoverTimings: InkoverTiming[] = [];
   for (const name of labelNames.sort()) {
-    timings.push(await timeDocument(engine, path.join(dataDirectory, name)));
+    inkoverTimings.push(await timeInkover(engine, path.join(dataDirectory, name)));
+  }
+  // Starting a child process slows this one's next page, so Tesseract's turn comes last.
+  const timings: Timing[] = [];
+  for (const timing of inkoverTimings) {
+    timings.push({ ...timing, tesseractSeconds: await timeTesseract(timing.inputPath) });
   }
 
   console.log(`CPU seconds a page on ${cpus()[0].model}, Node ${process.version}\n`);
