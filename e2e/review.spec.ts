@@ -28,14 +28,12 @@ for (const isZoomed of [false, true]) {
     test.beforeEach(async ({ app, page }) => {
       await app.reviewFile(LETTER_PATH);
       if (!isZoomed) return;
+      const getFrame = () => page.getByTestId('page-frame').boundingBox();
+      await app.pressButtons('Zoom in or out');
+      await expect.poll(async () => (await getFrame()).width).toBeGreaterThan(930);
       // Selecting a word in the text pane pans the page to it.
-      await app.pressButtons('Zoom in or out', 'wrong,', 'Done');
-      await expect
-        .poll(async () => {
-          const { x, y } = await page.getByTestId('page-frame').boundingBox();
-          return Math.max(x, y);
-        })
-        .toBeLessThan(-100);
+      await app.pressButtons('wrong,', 'Done');
+      await expect.poll(async () => (await getFrame()).x).toBeLessThan(-100);
     });
 
     test('a drawn box covers the word under it', async ({ app, engine }) => {

@@ -23,7 +23,7 @@ test('two quick taps on Approve count once', async () => {
 });
 
 test('a page with no readable text asks for a look before Approve', async () => {
-  await openReview(await renderApp(), createTextFile('Scan', LETTER_TEXT, ' '));
+  await openReview(await renderApp(), createTextFile('Scan', LETTER_TEXT, 'A 3'));
   await pressControls('Approve', 'Show page 2');
 
   expect(screen.getByText(/No readable text on this page/)).toBeOnTheScreen();
