@@ -44,7 +44,7 @@ def create_specialist_recipe(domain: str) -> Recipe:
 
 
 RECIPES = {
-    "entity": Recipe("assets/models/entity.onnx", DOMAINS, 9500, 1.0, 11, 4e-3),
+    "entity": Recipe("assets/models/entity.onnx", DOMAINS, 9500, 1.0, 15, 4e-3),
     "insurance": create_specialist_recipe("insurance"),
     "veterinary": create_specialist_recipe("veterinary"),
 }

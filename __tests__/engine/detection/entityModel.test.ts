@@ -59,12 +59,18 @@ describe('the bundled model', () => {
     expect(await detectValues(text, models)).toEqual(['name: Imogen Thackeray']);
   });
 
-  it.each(['Murphy sign is negative.', 'Breed: Jack Russell Terrier', 'She drives a Ford Ranger.'])(
-    'finds no name in %j',
-    async (text) => {
-      expect(await detectValues(text, models)).toEqual([]);
-    },
-  );
+  it.each([
+    'Murphy sign is negative.',
+    'Breed: Jack Russell Terrier',
+    'She drives a Ford Ranger.',
+    'Smoke reached the stairs.',
+  ])('finds no name in %j', async (text) => {
+    expect(await detectValues(text, models)).toEqual([]);
+  });
+
+  it('finds a name that is a dictionary word after a title', async () => {
+    expect(await detectValues('We wrote to Mr. Smoke.', models)).toEqual(['name: Smoke']);
+  });
 
   it('finds a person who shares a name with a medical term', async () => {
     expect(await detectValues('Did Murphy sign the lease?', models)).toEqual(['name: Murphy']);

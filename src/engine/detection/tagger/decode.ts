@@ -4,6 +4,7 @@ import { isCommonWord, LEGAL_FORMS, NAME_SUFFIXES, NAME_TITLES } from '../text/n
 import { findPublicTerms } from '../text/publicTerms';
 import { overlapsAny } from '../text/spans';
 import { createWordSet, Gap, hasDigit, isCapitalized, type Token } from '../text/tokens';
+import { isUnlikelyName, type Lexicon } from './lexicon';
 
 /** A tagger's output for each token. */
 export type TokenScores = {
@@ -17,16 +18,19 @@ export type TokenScores = {
 
 /**
  * `minPrivacy` raises the threshold: for organizations, most of which are no party to the document,
- * and for what a specialist finds that the entity model also looks for.
+ * for pets, which any word can name, and for what a specialist finds that the entity model also
+ * looks for.
  */
 export type Tag = ValueKind & { minPrivacy?: number };
 
 /** Set for recall: a miss costs more than a needless box. */
-const THRESHOLD = 0.045;
+const THRESHOLD = 0.035;
 /** For a value made only of common words, which propagation would repeat across the batch. */
-const COMMON_WORD_THRESHOLD = 0.2;
+const COMMON_WORD_THRESHOLD = 0.25;
 /** For a capitalized word that touches a value, is possessive, or is in another name on the page. */
 const EXTENSION_THRESHOLD = 0.02;
+/** For a lone word such as "Smoke", which is capitalized when it starts a sentence. */
+const UNLIKELY_NAME_THRESHOLD = 0.7;
 /** For "Judge" or "Miss" before a name, which is seldom a given name. */
 const TITLE_THRESHOLD = 0.8;
 
@@ -133,6 +137,7 @@ export function decodeCandidates(
   layout: PageLayout,
   scores: TokenScores,
   tags: Tag[],
+  lexicon: Lexicon,
 ): Candidate[] {
   const { tokens } = layout;
   const proposals = findRanges(layout, scores)
@@ -141,7 +146,10 @@ export function decodeCandidates(
     .map((range) => {
       const { minPrivacy = 0, ...kind } = tags[chooseTag(scores, range)];
       const words = tokens.slice(range.first, range.last + 1);
-      return { kind, words, isAccepted: isValue(tokens, scores, range, minPrivacy) };
+      const isUnlikely =
+        kind.type === 'name' && words.length === 1 && isUnlikelyName(lexicon, words[0].key);
+      const threshold = isUnlikely ? UNLIKELY_NAME_THRESHOLD : minPrivacy;
+      return { kind, words, isAccepted: isValue(tokens, scores, range, threshold) };
     });
   const nameKeys = new Set(
     proposals

@@ -1,8 +1,8 @@
 import type { InferenceRuntime } from '../../runtime/inference';
 
 /**
- * An entry says what word lists and word vectors know of a word. Only the models read its bytes,
- * which training/entity/build_lexicon.py defines.
+ * An entry says what word lists and word vectors know of a word. Its bytes are defined by
+ * training/entity/build_lexicon.py.
  */
 export const LEXICON_ENTRY_LENGTH = 12;
 
@@ -16,6 +16,20 @@ export function hashWord(key: string): number {
     hash = Math.imul(hash ^ key.charCodeAt(index), 0x01000193);
   }
   return hash >>> 1;
+}
+
+const NAME_BYTE_INDEX = 2;
+const WORD_LIST_BYTE_INDEX = 3;
+const DICTIONARY_FLAG = 1;
+/** Fewer than about 100 births for a given name, and a rank beyond about 18,000 for a surname. */
+const MAX_RARE_NAME_CODE = 2;
+
+/** Whether `key` is a lower-case dictionary word that hardly anyone has as a name. */
+export function isUnlikelyName(lexicon: Lexicon, key: string): boolean {
+  const entry = lexicon(hashWord(key));
+  if (!entry || !(entry[WORD_LIST_BYTE_INDEX] & DICTIONARY_FLAG)) return false;
+  const [givenNameCode, surnameCode] = [entry[NAME_BYTE_INDEX] & 0xf, entry[NAME_BYTE_INDEX] >> 4];
+  return Math.max(givenNameCode, surnameCode) <= MAX_RARE_NAME_CODE;
 }
 
 /** `bytes` holds the sorted word hashes as little-endian uint32 values, then their entries. */

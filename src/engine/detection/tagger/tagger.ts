@@ -60,7 +60,7 @@ export async function createTagger(
 ): Promise<Tagger> {
   const tags = Object.values(tagsByModel[name]) as Tag[];
   const findCandidates: Tagger = async (layout, signal) =>
-    decodeCandidates(layout, await scoreTokens(session, lexicon, layout, signal), tags);
+    decodeCandidates(layout, await scoreTokens(session, lexicon, layout, signal), tags, lexicon);
 
   try {
     const found = await findCandidates(analyzeLayout(layoutPlainText(knownAnswer.text)));
