@@ -185,12 +185,16 @@ describe("a PDF's text layer", () => {
     return (await recognizePage(engine, { ...page, textLayer })).text;
   }
 
-  test.each(['412-67-3903', '412-67-390', '4l2-67-39O8', '412-67-3908secret', '\ue001\ue002'])(
-    'the wrong text %j is ignored',
-    async (layerText) => {
-      expect(await readWithLayerText('412-67-3908', layerText)).toBe('412-67-3908');
-    },
-  );
+  test.each([
+    '412-67-3903',
+    '412-67-390',
+    '4l2-67-39O8',
+    '412-67-3908secret',
+    '41\u03012-67-3908',
+    '\ue001\ue002',
+  ])('the wrong text %j is ignored', async (layerText) => {
+    expect(await readWithLayerText('412-67-3908', layerText)).toBe('412-67-3908');
+  });
 
   test('the words that it confirms have confidence 1', async () => {
     const { words } = await readDrawing((page) =>

@@ -57,6 +57,11 @@ describe('reconcileWord', () => {
     expect(reconcileReadings('413', '418', '418')).toMatchObject([{ text: '418' }]);
   });
 
+  test('an unsupported text layer loses to an illegible reading too', () => {
+    const illegible = [{ 4: 0.1 }, { 1: 0.1 }, { 3: 0.1 }];
+    expect(reconcileReadings(illegible, illegible, '418')).toMatchObject([{ text: '413' }]);
+  });
+
   test('a text layer that neither model supports loses', () => {
     expect(reconcileReadings('Polacy', 'Polacy', 'Policy')).toMatchObject([{ text: 'Polacy' }]);
   });

@@ -4,6 +4,7 @@ import type { TextLayerWord } from '../../types/page';
 import { normalizeTypography } from './alphabet';
 import { type DecodedWord, decodeWords, divideWord, type Frames, scoreText } from './ctc';
 import type { ReadLine } from './lineReader';
+import { getTextPrior, isKnownWord } from './spelling';
 import { getRangeBounds, joinTexts, locateOffset, type TextLine } from './textLine';
 
 /** In page pixels. */
@@ -30,14 +31,24 @@ function findAlignedWords(line: TextLine, word: DecodedWord, row: LayerWord[]): 
   });
 }
 
+/** A layer can come from another program's OCR, which turns "1" into "l" and "l" into "I". */
+function looksMisread(layerText: string, readText: string): boolean {
+  const countDigits = (text: string): number => text.replace(/\D/g, '').length;
+  return (
+    countDigits(layerText) < countDigits(readText) ||
+    (isKnownWord(readText) && getTextPrior(layerText) < 1)
+  );
+}
+
 function verifyWord(word: DecodedWord, frames: Frames, layerText: string): DecodedWord {
   const text = normalizeTypography(layerText);
-  if (!/^\S+$/.test(text)) return word;
+  // Scoring ignores accents, and a loose one inside a number would hide it from the detectors.
+  if (!/^[^\s\p{M}]+$/u.test(text)) return word;
   const minProbability = Math.max(word.confidence * MIN_LIKELIHOOD_RATIO, MIN_PROBABILITY);
   const fitsPixels =
     mergeLookalikes(text) === mergeLookalikes(word.text) ||
     scoreText(frames, word.range, text) >= minProbability;
-  if (fitsPixels) return { ...word, text, confidence: 1 };
+  if (fitsPixels && !looksMisread(text, word.text)) return { ...word, text, confidence: 1 };
   return distance(text, word.text) <= MAX_DISPUTED_EDIT_COUNT ? { ...word, layerText: text } : word;
 }
 

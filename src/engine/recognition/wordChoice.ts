@@ -9,6 +9,7 @@ const MAX_AMBIGUOUS_CONFIDENCE = 0.98;
 const READER_FLOOR = 0.001;
 const REREADER_FLOOR = 0.003;
 const TEXT_LAYER_PRIOR = 30;
+const MIN_TEXT_LAYER_PROBABILITY = 0.01;
 const MIN_LOOKALIKE_PROBABILITY = 0.0005;
 /** A sans-serif font draws the two letters alike, and no word starts like this. */
 const CAPITAL_I_AS_L = /^\(?l(?:[cfgmnrsv][a-z]*[.,:]?)?$/;
@@ -75,12 +76,10 @@ export function reconcileWord(word: DecodedWord, first: Frames, second: Frames):
   if (parts.length === 0) return [word];
 
   const secondText = joinTexts(parts);
-  const texts = [
-    word.text,
-    joinTexts(decodeWords(first, range)),
-    secondText,
-    layerText ?? word.text,
-  ];
+  const texts = [word.text, joinTexts(decodeWords(first, range)), secondText];
+  const getDoubt = (candidate: string): number =>
+    (1 - scoreText(first, range, candidate)) * (1 - scoreText(second, range, candidate));
+  if (layerText && 1 - getDoubt(layerText) > MIN_TEXT_LAYER_PROBABILITY) texts.push(layerText);
   if (texts.some(isMostlyLetters)) {
     texts.push(...findKnownWords(first, range), ...findKnownWords(second, range));
   }
@@ -91,8 +90,7 @@ export function reconcileWord(word: DecodedWord, first: Frames, second: Frames):
       (scoreText(first, range, candidate) + READER_FLOOR) *
       (scoreText(second, range, candidate) + REREADER_FLOOR),
   );
-  const doubt = (1 - scoreText(first, range, text)) * (1 - scoreText(second, range, text));
-  const confidence = share * getConfidence(text, 1 - doubt);
+  const confidence = share * getConfidence(text, 1 - getDoubt(text));
   if (text === word.text) return [{ ...word, confidence }];
 
   const start = Math.min(word.start, parts[0].start - HALF_CHARACTER_WIDTH);
