@@ -14,7 +14,6 @@ describe('the bundled model', () => {
   it.each([
     'Oluwaseun Adebayo',
     'Zsófia Kővári',
-    'OKONJO, NGOZI A',
     'J. R. Whitcombe',
     'Grant Fields',
     'marta kowalski',
@@ -22,6 +21,12 @@ describe('the bundled model', () => {
   ])('finds the name %j in prose', async (name) => {
     const values = await detectValues(`The keys were handed to ${name} after lunch.`, models);
     expect(values).toEqual([`name: ${name}`]);
+  });
+
+  it('finds an inverted name as one value', async () => {
+    expect(await detectValues('Patient: OKONJO, NGOZI A', models)).toEqual([
+      'name: OKONJO, NGOZI A',
+    ]);
   });
 
   it('finds an address block as one value', async () => {

@@ -91,6 +91,12 @@ describe('identity fields', () => {
     ]);
   });
 
+  it('covers the whole of a number field in which OCR read only letters', async () => {
+    const [{ boxes }] = (await detectPage(layoutPlainText(fillW2({ ssn: 'NW' })), RULES_ONLY))
+      .findings;
+    expect(coversWord(boxes, fillW2({ ssn: '512 44 9087' }), '9087')).toBe(true);
+  });
+
   it('covers the comb boxes whose digits OCR dropped', async () => {
     const page = layoutPlainText(fillW2({ ssn: '5 1 2 4 4' }));
     const [{ boxes }] = (await detectPage(page, RULES_ONLY)).findings;

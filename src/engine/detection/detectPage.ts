@@ -10,7 +10,7 @@ import { findCandidates } from './findCandidates';
 import type { Specialist } from './specialist';
 import { analyzeTaxForm } from './taxForms/analyzeTaxForm';
 import type { FieldRegion } from './taxForms/fieldRegions';
-import { getCombLine } from './taxForms/fieldValues';
+import { getCombLine, isMisread } from './taxForms/fieldValues';
 import { FIELD_KINDS } from './taxForms/formDefinitions';
 import { mapToPage } from './taxForms/pageMapping';
 import { analyzeLayout, type PageLayout } from './text/layout';
@@ -55,11 +55,12 @@ function findUnreadFields(
   page: PageText,
   layout: PageLayout,
   regions: FieldRegion[],
-  hasInk: (box: Box) => boolean,
+  hasInk: DetectionOptions['hasInk'],
 ): Finding[] {
-  return regions.flatMap(({ field, label, box: layoutBox }) => {
-    const box = mapToPage(page, layoutBox);
-    if (!hasInk(box)) return [];
+  return regions.flatMap((region) => {
+    const { field, label } = region;
+    const box = mapToPage(page, region.box);
+    if (!isMisread(region) && !hasInk?.(box)) return [];
     const { charEnd } = layout.toSourceSpan(label);
     return { ...FIELD_KINDS[field.kind], value: '', charStart: charEnd, charEnd, boxes: [box] };
   });
@@ -91,7 +92,7 @@ export async function detectPage(
     if (!overlapsAny(candidates, line)) continue;
     findings[findSpanIndex(candidates, line.charStart)].boxes.push(mapToPage(page, line.box));
   }
-  if (hasInk) findings.unshift(...findUnreadFields(page, layout, regions, hasInk));
+  findings.unshift(...findUnreadFields(page, layout, regions, hasInk));
   return {
     findings: findings.sort((first, second) => first.charStart - second.charStart),
     taxForm,

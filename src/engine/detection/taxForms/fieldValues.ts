@@ -31,6 +31,14 @@ export function getCombLine({
   return h > MAX_COMB_HEIGHT ? undefined : { ...span, box: { ...box, y, h } };
 }
 
+/** Whether OCR made only stray letters of what the field holds, as it does of handwriting. */
+export function isMisread({ field, items }: FieldRegion): boolean {
+  const pieces = items.filter(({ role, text }) => role !== 'amount' && /[\p{L}\d]/u.test(text));
+  const content = pieces.map(({ text }) => text).join('');
+  if (!isNumberField(field)) return /^\p{Lu}$/u.test(content);
+  return /\p{Lu}/u.test(content) && countDigits(content) < MIN_DIGIT_COUNT;
+}
+
 /** Returns whatever was read in an identity field, however little it looks like a value. */
 export function getFieldValues({ text, amounts }: PageLayout, region: FieldRegion): Candidate[] {
   const { field } = region;

@@ -34,6 +34,11 @@ export function getMiddle({ y, h }: Box): number {
   return y + h / 2;
 }
 
+/** A label such as "Name" or "City" counts only at the end of a cell, unlike "PTIN". */
+function isOrdinaryWord(phrase: string): boolean {
+  return phrase.length <= MAX_SHORT_LABEL_LENGTH && !/^(?!ZIP)[A-Z]{3}/.test(phrase);
+}
+
 function findLabels(
   { text }: PageLayout,
   search: PhraseSearch,
@@ -48,8 +53,7 @@ function findLabels(
   });
   const findField = (phrase: string) =>
     search(phrase).filter(
-      (span) =>
-        isLabelPosition(text, span) && (phrase.length > MAX_SHORT_LABEL_LENGTH || endsCell(span)),
+      (span) => isLabelPosition(text, span) && (!isOrdinaryWord(phrase) || endsCell(span)),
     );
   const found: Label[] = [
     ...fields.flatMap((field) =>
