@@ -22,6 +22,7 @@ it.each([
   ['Plate: KLM 4410', 'plate: KLM 4410'],
   ['Cell 5035550164', 'phone: 5035550164'],
   ['what about claim cl-00917?', 'claim: cl-00917'],
+  ['State license VET.0009417', 'license: VET.0009417'],
   ['CVV 123', 'pin: 123'],
   ['MRN\t$183206', 'record: $183206'],
 ])('finds the incomplete or misread value of %j', async (text, expected) => {

@@ -56,7 +56,7 @@ describeSpecialist(
     ['microchip: 981 613 913 137 868', 'The scanner read 981 613 913 137 868.'],
     ['accession: 70-18-365', 'The biopsy was submitted as 70-18-365.'],
   ],
-  'A Golden Retriever with Lyme disease needs Doxycycline 100 mg and Rimadyl.',
+  'A Golden Retriever with Lyme disease needs Doxycycline 100 mg. Give Gabapentin before handling.',
 );
 
 it("prefers a label's type to a specialist's", async () => {

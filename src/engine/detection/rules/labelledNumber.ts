@@ -22,10 +22,12 @@ function fitsLabel(value: string, kind: ValueKind, isExplicit: boolean): boolean
 
 /** A state or an issuer's letters can stand apart from the digits: "Plate: ABC 1234". */
 function findPrefixedLabel({ tokens }: PageLayout, run: NumberRun, findLabel: LabelFinder) {
-  const prefix = tokens[run.tokenIndex - 1];
-  const hasPrefix = tokens[run.tokenIndex].gap === Gap.Space && /^[A-Z]{1,4}$/.test(prefix.text);
-  if (!hasPrefix) return undefined;
-  const label = findLabel(run.tokenIndex - 1);
+  const { gap } = tokens[run.tokenIndex];
+  const followsSeparator = gap === Gap.None && /^[./]$/.test(tokens[run.tokenIndex - 1].text);
+  const prefixIndex = run.tokenIndex - (followsSeparator ? 2 : 1);
+  const prefix = gap === Gap.Space || followsSeparator ? tokens[prefixIndex] : undefined;
+  if (!prefix || !/^[A-Z]{1,4}$/.test(prefix.text)) return undefined;
+  const label = findLabel(prefixIndex);
   const isFirstGroup = !label && run.groups.length > 1 && !isCommonWord(prefix.key);
   return label?.kind || isFirstGroup ? { label, charStart: prefix.charStart } : undefined;
 }

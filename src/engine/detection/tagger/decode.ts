@@ -4,7 +4,7 @@ import { isCommonWord, LEGAL_FORMS, NAME_SUFFIXES, NAME_TITLES } from '../text/n
 import { findPublicTerms } from '../text/publicTerms';
 import { overlapsAny } from '../text/spans';
 import { createWordSet, Gap, hasDigit, isCapitalized, type Token } from '../text/tokens';
-import { isUnlikelyName, type Lexicon } from './lexicon';
+import { isUnlikelyName, type Lexicon, WordList } from './lexicon';
 
 /** A tagger's output for each token. */
 export type TokenScores = {
@@ -132,6 +132,16 @@ function isValue(tokens: Token[], scores: TokenScores, { first, last }: Range, m
   return false;
 }
 
+function getLoneWordThreshold(lexicon: Lexicon, words: Token[], kind: ValueKind): number {
+  const isIn = (wordList: WordList) =>
+    words.length === 1 && isUnlikelyName(lexicon, words[0].key, wordList);
+  // In "Give Gabapentin", only the word itself tells a drug from a pet.
+  if (kind.subtype === 'pet')
+    return isIn(WordList.Drugs) && !isIn(WordList.Dictionary) ? Infinity : 0;
+  const isUnlikely = kind.type === 'name' && (isIn(WordList.Dictionary) || isIn(WordList.Drugs));
+  return isUnlikely ? UNLIKELY_NAME_THRESHOLD : 0;
+}
+
 /** Turns token scores into spans. */
 export function decodeCandidates(
   layout: PageLayout,
@@ -146,9 +156,7 @@ export function decodeCandidates(
     .map((range) => {
       const { minPrivacy = 0, ...kind } = tags[chooseTag(scores, range)];
       const words = tokens.slice(range.first, range.last + 1);
-      const isUnlikely =
-        kind.type === 'name' && words.length === 1 && isUnlikelyName(lexicon, words[0].key);
-      const threshold = isUnlikely ? UNLIKELY_NAME_THRESHOLD : minPrivacy;
+      const threshold = Math.max(minPrivacy, getLoneWordThreshold(lexicon, words, kind));
       return { kind, words, isAccepted: isValue(tokens, scores, range, threshold) };
     });
   const nameKeys = new Set(

@@ -20,14 +20,15 @@ export function hashWord(key: string): number {
 
 const NAME_BYTE_INDEX = 2;
 const WORD_LIST_BYTE_INDEX = 3;
-const DICTIONARY_FLAG = 1;
+export const WordList = { Dictionary: 1, Drugs: 4 } as const;
+export type WordList = (typeof WordList)[keyof typeof WordList];
 /** Fewer than about 100 births for a given name, and a rank beyond about 18,000 for a surname. */
 const MAX_RARE_NAME_CODE = 2;
 
-/** Whether `key` is a lower-case dictionary word that hardly anyone has as a name. */
-export function isUnlikelyName(lexicon: Lexicon, key: string): boolean {
+/** Whether `key` is in `wordList` and hardly anyone has it as a name. */
+export function isUnlikelyName(lexicon: Lexicon, key: string, wordList: WordList): boolean {
   const entry = lexicon(hashWord(key));
-  if (!entry || !(entry[WORD_LIST_BYTE_INDEX] & DICTIONARY_FLAG)) return false;
+  if (!entry || !(entry[WORD_LIST_BYTE_INDEX] & wordList)) return false;
   const [givenNameCode, surnameCode] = [entry[NAME_BYTE_INDEX] & 0xf, entry[NAME_BYTE_INDEX] >> 4];
   return Math.max(givenNameCode, surnameCode) <= MAX_RARE_NAME_CODE;
 }

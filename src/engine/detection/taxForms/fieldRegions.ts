@@ -113,6 +113,17 @@ export function findFieldRegions(items: FormItems): FieldRegion[] {
       .filter((item) => item.box.x + item.box.w > box.x + MARGIN)
       .filter((item) => item.box.x + Math.min(item.box.w / 2, MAX_LABEL_INDENT) < box.x + box.w)
       .sort((first, second) => first.charStart - second.charStart);
-    return { field: label.field, label, box, items: inside };
+    // A value can start further left than an indented label.
+    const left = Math.min(
+      box.x,
+      ...inside.filter(({ role }) => role === 'filled').map((item) => item.box.x - MARGIN),
+    );
+    const overhang = Math.min(box.x - left, MAX_LABEL_INDENT);
+    return {
+      field: label.field,
+      label,
+      box: { ...box, x: box.x - overhang, w: box.w + overhang },
+      items: inside,
+    };
   });
 }
