@@ -43,8 +43,9 @@ def draw_portrait() -> MatLike:
 
 
 def generate_picture() -> MatLike:
-    scene = crop_photograph(190, random.randint(140, 260))[..., 1]
-    gray = np.clip(draw_portrait() if random.random() < 0.6 else scene, 0, 1)
+    scene = crop_photograph(190, random.randint(140, 260))
+    draw_shapes(scene, random.choice([0, 3, 12]), 120)
+    gray = np.clip(draw_portrait() if random.random() < 0.5 else scene[..., 1], 0, 1)
     gray = gray[:, :: random.choice([1, -1])] ** random.uniform(0.5, 1.5)
     if random.random() < 0.12:
         grain = generate_noise(len(gray), gray.shape[1], 1) * random.uniform(0.03, 0.3)
@@ -70,7 +71,7 @@ def draw_chart(height: int, width: int) -> MatLike:
 
 
 def draw_fill_pattern(height: int, width: int) -> MatLike:
-    """Return hatching, a halftone, dither, a grid, a comb field or a security pattern."""
+    """Return hatching, a halftone, dither, a grid, a comb field, dashes or a security pattern."""
     rows, columns = np.indices((height, width))
     pitch = random.randint(4, 12)
     waves = rows + np.sin(columns / random.uniform(6, 25)) * random.uniform(3, 14)
@@ -80,6 +81,7 @@ def draw_fill_pattern(height: int, width: int) -> MatLike:
         generate_noise(height, width, 1) > random.uniform(0.5, 1.8),
         (rows % (pitch * 3) < 2) | (columns % (pitch * 3) < 2),
         ((columns % (pitch * 3) < 2) | (rows % 28 < 2)) & (rows < 30),
+        (rows % (pitch * 6) < 3) & (columns % pitch < pitch * 0.65),
         (waves % pitch < 1.3) * 0.5,
     ]
     return (random.choice(patterns) * random.randint(90, 255)).astype(np.uint8)

@@ -39,6 +39,13 @@ def generate_matrix_code() -> MatLike:
     return 255 - np.pad(ink, MODULE_SIZE) if random.random() < 0.04 else ink
 
 
+def generate_mail_mark() -> MatLike:
+    """Return a matrix code of the smallest kind, as in the margin of a mailed statement."""
+    format_name = random.choice(["DataMatrix", "DataMatrix", "QRCode"])
+    modules = encode_modules(format_name, string.digits, random.randint(8, 40))
+    return modules.repeat(MODULE_SIZE - 1, 0).repeat(MODULE_SIZE - 1, 1)
+
+
 def generate_linear_code() -> MatLike:
     if random.random() < 0.55:
         alphabet = string.ascii_uppercase + string.digits * 3
@@ -60,5 +67,10 @@ def generate_postal_code() -> MatLike:
 
 
 def generate_barcode() -> MatLike:
-    generators = [generate_matrix_code, generate_linear_code, generate_postal_code]
-    return random.choices(generators, [10, 7, 1])[0]()
+    generators = [
+        generate_matrix_code,
+        generate_linear_code,
+        generate_mail_mark,
+        generate_postal_code,
+    ]
+    return random.choices(generators, [10, 6, 6, 1])[0]()

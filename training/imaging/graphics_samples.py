@@ -14,7 +14,12 @@ from cv2.typing import MatLike
 from imaging import barcodes, pen_strokes
 from imaging.artwork import generate_artwork, generate_picture
 from imaging.graphics_segmenter import CELL_SIZE, GraphicClass
-from imaging.handwriting import generate_handwriting, generate_signature, load_faces
+from imaging.handwriting import (
+    generate_handwriting,
+    generate_paragraph,
+    generate_signature,
+    load_faces,
+)
 from imaging.printed_pages import (
     PrintFontCatalog,
     crop_page,
@@ -71,6 +76,13 @@ def dilate_mask(mask: MatLike, radius: int) -> MatLike:
     return cv2.dilate(mask, np.ones((2 * radius + 1, 2 * radius + 1), np.uint8))
 
 
+def mask_strokes(ink: MatLike, cap_height: float) -> MatLike:
+    """Return a mask that spans the gaps between the letters of `ink`."""
+    strokes = dilate_mask(cv2.inRange(ink, np.array(30), np.array(255)), 5)
+    gap = np.ones((round(cap_height * 0.2) * 2 + 1, round(cap_height * 0.5) * 2 + 1), np.uint8)
+    return cv2.morphologyEx(strokes, cv2.MORPH_CLOSE, gap)
+
+
 class Scene:
     def __init__(self, ink: MatLike, text_mask: MatLike, cap_height: float) -> None:
         self.ink, self.cap_height = ink, cap_height
@@ -101,7 +113,9 @@ class Scene:
         self.ink = np.maximum(self.ink, cv2.convertScaleAbs(ink, alpha=darkness))
 
     def add_barcode(self, sprite: MatLike) -> None:
-        module_size = 2 ** random.triangular(0.1, 4.3, 0.9)
+        module_size = 2 ** random.choice(
+            [random.uniform(0.4, 1.8), random.triangular(0.1, 5.2, 1.5)]
+        )
         scale = min(module_size / barcodes.MODULE_SIZE, 1600 / sprite.shape[1])
         if scale > 2:
             sprite, scale = sprite.repeat(2, 0).repeat(2, 1), scale / 2
@@ -112,7 +126,7 @@ class Scene:
         self.masks[GraphicClass.BARCODE] |= dilate_mask(rectangle, 3)
 
     def add_picture(self, sprite: MatLike) -> None:
-        scale = choose_log_uniform(0.4, 3)
+        scale = choose_log_uniform(0.4, 4.5)
         ink, rectangle = transform_sprite(sprite, scale, choose_angle(3, 0.2))
         self.clear_area(dilate_mask(rectangle, random.randint(0, 20)))
         self.add_ink(ink, 0.4)
@@ -128,7 +142,7 @@ class Scene:
     def add_writing(self, sprite: MatLike, is_signature: bool) -> None:
         relative_height = choose_log_uniform(*(1.1, 4.2) if is_signature else (0.95, 2.4))
         cap_height = min(max(self.cap_height * relative_height, 19 if is_signature else 14), 120)
-        sprite = cv2.resize(sprite, None, None, random.triangular(0.55, 1.35, 1), 1)
+        sprite = cv2.resize(sprite, None, None, random.triangular(0.5, 1.45, 1), 1)
         has_rule = random.random() < 0.4
         scale = cap_height / pen_strokes.CAP_HEIGHT
         ink, rectangle = transform_sprite(sprite, scale, choose_angle(6, 0.07))
@@ -141,12 +155,22 @@ class Scene:
             y = top + round(height * random.uniform(0.5, 1.05))
             self.ink[y : y + random.randint(1, 3), random.randrange(SCENE_SIZE // 3) :] = 255
         self.add_ink(ink, 0.4)
-        strokes = dilate_mask(cv2.inRange(ink, np.array(30), np.array(255)), 5)
-        gap = np.ones((round(cap_height * 0.2) * 2 + 1, round(cap_height * 0.5) * 2 + 1), np.uint8)
-        mask = cv2.morphologyEx(strokes, cv2.MORPH_CLOSE, gap) & dilate_mask(rectangle, 5)
+        mask = mask_strokes(ink, cap_height) & dilate_mask(rectangle, 5)
         self.masks[GraphicClass.HANDWRITING] |= mask
         if is_signature:
             self.masks[GraphicClass.SIGNATURE] |= mask
+
+    def add_paragraph(self, sprite: MatLike) -> None:
+        cap_height = choose_log_uniform(9, 40)
+        scale = cap_height / pen_strokes.CAP_HEIGHT
+        ink, rectangle = transform_sprite(sprite, scale, choose_angle(3, 0.03))
+        self.clear_area(dilate_mask(rectangle, random.randint(2, 30)))
+        if random.random() < 0.4:
+            rules = np.zeros_like(ink)
+            rules[:: round(cap_height * random.uniform(1.4, 2.3))] = random.randint(50, 200)
+            self.add_ink(rules & rectangle, 1)
+        self.add_ink(ink, 0.35)
+        self.masks[GraphicClass.HANDWRITING] |= mask_strokes(ink, cap_height)
 
     def capture_sample(self) -> tuple[MatLike, MatLike]:
         """Return the gray image from 0 to 255, and the masks from 0 to 1 as its channels."""
@@ -195,6 +219,8 @@ class GraphicsSampler:
         self.draw_page = create_pool(partial(generate_printed_page, print_fonts, texts), 0.02)
         self.draw_signature = create_pool(partial(generate_signature, texts, faces["script"]), 0.12)
         self.draw_writing = create_pool(partial(generate_handwriting, texts, faces["hand"]), 0.1)
+        hands = faces["hand"] * 3 + faces["script"]
+        self.draw_paragraph = create_pool(partial(generate_paragraph, texts, hands), 0.04)
         self.draw_barcode = create_pool(barcodes.generate_barcode, 0.2)
         self.draw_picture = create_pool(generate_picture, 0.2)
         self.draw_artwork = create_pool(partial(generate_artwork, faces["icon"], print_fonts), 0.2)
@@ -217,6 +243,8 @@ class GraphicsSampler:
             scene.add_picture(self.draw_picture())
         if random.random() < 0.27:
             scene.add_barcode(self.draw_barcode())
+        if random.random() < 0.06:
+            scene.add_paragraph(self.draw_paragraph())
         for _ in range(random.choices([0, 1, 2], [72, 20, 8])[0]):
             scene.add_writing(self.draw_writing(), is_signature=False)
         if random.random() < 0.3:

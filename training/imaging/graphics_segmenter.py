@@ -68,4 +68,7 @@ class GraphicsSegmenter(TrainableModel):
         target = batch["target"]
         weight = torch.tensor(CLASS_WEIGHTS)[:, None, None] * (1 + 0.5 * target)
         weight[:, GraphicClass.SIGNATURE] = target[:, GraphicClass.HANDWRITING] + 0.1
+        # A small code leaks as much as a large one.
+        codes = target[:, GraphicClass.BARCODE]
+        weight[:, GraphicClass.BARCODE] *= 1 + codes * 120 / (40 + codes.sum((1, 2), keepdim=True))
         return 5 * functional.binary_cross_entropy_with_logits(self(batch["image"]), target, weight)

@@ -70,3 +70,17 @@ def generate_handwriting(texts: TextGenerator, faces: list[ImageFont.FreeTypeFon
     if random.random() < 0.75:
         return write_text(text[:24], random.choice(faces))
     return distort_ink(draw_paths(trace_text(text[:24], is_cursive=False)))
+
+
+def generate_paragraph(texts: TextGenerator, faces: list[ImageFont.FreeTypeFont]) -> MatLike:
+    """Return several lines in one hand, as in a letter or on a page of notes."""
+    face, line_count = random.choice(faces), random.randint(3, 14)
+    pitch = round(CAP_HEIGHT * random.uniform(1.35, 2.3))
+    ink = np.zeros((pitch * (line_count + 1), random.randint(500, 1100)), np.uint8)
+    for top in range(0, pitch * line_count, pitch):
+        text = texts.generate_text(random.randint(25, 50), "hand")
+        line = write_text(text.encode("ascii", "ignore").decode(), face)
+        x, y, width, height = cv2.boundingRect(line)
+        target = ink[top : top + height, random.randrange(30) :][:, :width]
+        np.maximum(target, line[y:, x:][: len(target), : target.shape[1]], out=target)
+    return ink

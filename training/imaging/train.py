@@ -20,7 +20,7 @@ from imaging.page_photos import generate_photo
 from recognition.layers import TrainableModel
 from recognition.optimization import train_model
 
-DEFAULT_STEP_COUNTS = {"page-finder": 2_500, "graphics-segmenter": 24_000}
+DEFAULT_STEP_COUNTS = {"page-finder": 2_500, "graphics-segmenter": 21_000}
 BATCH_SIZE = 12
 
 SampleGenerator = Callable[[], tuple[MatLike, MatLike]]
@@ -58,7 +58,7 @@ def main() -> None:
         model = GraphicsSegmenter()
         sampler = GraphicsSampler(arguments.data_directory, arguments.font_directory)
         # Generating a sample takes as long as training on it.
-        generate_sample = create_pool(sampler.generate_sample, refresh_share=0.55)
+        generate_sample = create_pool(sampler.generate_sample, refresh_share=0.45)
     step_count = arguments.step_count or DEFAULT_STEP_COUNTS[arguments.model]
     train_model(model, partial(generate_batch, generate_sample), step_count, arguments.checkpoint)
 

@@ -1,5 +1,5 @@
 import type { Box } from '../../types/geometry';
-import type { Word } from '../../types/page';
+import type { PageText } from '../../types/page';
 import type { Run } from '../recognition/bands';
 import { mergeOverlappingBoxes, scaleBox } from './boxOperations';
 import {
@@ -18,15 +18,23 @@ const MIN_FOUND_PROBABILITY = 0.5;
 /** Heavy or smudged print resembles a code, so a region in which words were read needs more. */
 const MIN_PROBABILITY_OVER_WORDS = 0.8;
 const MIN_WORD_LENGTH = 3;
+const MIN_WORD_CONFIDENCE = 0.3;
+const BAR_LIKE_TEXT = /[Iil1|!]{3}/;
 /** From afar, so does dense text. */
 const MAX_PRINT_PROBABILITY = 0.1;
 /** In cells. A single row of pixels is enough to decode a linear barcode. */
 const MARGIN = 1;
 
 /** `overview` shows the codes whose modules are too large to be recognized in `detail`. */
-export function findBarcodes(detail: Segmentation, overview: Segmentation, words: Word[]): Box[] {
+export function findBarcodes(
+  detail: Segmentation,
+  overview: Segmentation,
+  { text, words }: PageText,
+): Box[] {
   const wordBoxes = words
     .filter(({ charStart, charEnd }) => charEnd - charStart >= MIN_WORD_LENGTH)
+    .filter(({ charStart, charEnd }) => !BAR_LIKE_TEXT.test(text.slice(charStart, charEnd)))
+    .filter(({ confidence }) => confidence >= MIN_WORD_CONFIDENCE)
     .map(({ box }) => box);
   const isBarcode = (region: Run[]): boolean =>
     getMeanProbability(detail, 'barcode', region) >= MIN_PROBABILITY_OVER_WORDS ||

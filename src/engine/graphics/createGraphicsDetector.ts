@@ -62,7 +62,7 @@ export function createGraphicsDetector(dependencies: GraphicsDependencies): Grap
     const faces = mergeOverlappingBoxes(
       heads.filter((head) => isInPicture(detail, overview, head)),
     );
-    const barcodes = findBarcodes(detail, overview, pageText.words);
+    const barcodes = findBarcodes(detail, overview, pageText);
     const signatures = findSignatures(detail, pageText);
     const unreadInk = findUnreadInk(detail, pageText);
 

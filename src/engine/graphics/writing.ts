@@ -14,11 +14,14 @@ import {
   type Segmentation,
 } from './segmentation';
 
-const SIGNATURE_LIMITS = { minCellCount: 32, minProbability: 0.45 };
-const HANDWRITING_LIMITS = { minCellCount: 14, minProbability: 0.65 };
+const SIGNATURE_LIMITS = { minCellCount: 45, minProbability: 0.42 };
+const HANDWRITING_LIMITS = { minCellCount: 14, minProbability: 0.42 };
+/** Broken print resembles handwriting, whose probability must exceed that of print by this much. */
+const MIN_LEAD_OVER_PRINT = 0.42;
+const MIN_SMALL_LEAD_OVER_PRINT = 0.55;
 const PRINT_LIMITS = { minCellCount: 14, minProbability: 0.6 };
 const MIN_SIGNATURE_PROBABILITY = 0.45;
-const MIN_LABELLED_SIGNATURE_PROBABILITY = 0.15;
+const MIN_LEGIBLE_SIGNATURE_PROBABILITY = 0.25;
 const SIGNATURE_LABEL = /^\W*(?:sign(?:atures?|ed)?|initials?|sincerely|regards|yours|witness)\b/i;
 /** A checked box, a bullet or a line number is shorter than this. */
 const MIN_LINE_ASPECT_RATIO = 2.5;
@@ -29,18 +32,28 @@ const STROKE_MARGIN = 0.5;
 const SIGNATURE_MARGIN = 1.5;
 const MAX_LABEL_DISTANCE = 6;
 
+function isHandwritten(segmentation: Segmentation, region: Run[]): boolean {
+  const lead =
+    getMeanProbability(segmentation, 'handwriting', region) -
+    getMeanProbability(segmentation, 'print', region);
+  const isSmall = countCells(region) < SIGNATURE_LIMITS.minCellCount;
+  return lead >= (isSmall ? MIN_SMALL_LEAD_OVER_PRINT : MIN_LEAD_OVER_PRINT);
+}
+
 /** Finds handwriting that looks like a signature or is labelled as one, whatever was read in it. */
 export function findSignatures(segmentation: Segmentation, { text, words }: PageText): Box[] {
   const labels = words.filter((word) =>
     SIGNATURE_LABEL.test(text.slice(word.charStart, word.charEnd)),
   );
   function isSignature(region: Run[]): boolean {
+    const probability = getMeanProbability(segmentation, 'signature', region);
+    if (probability >= MIN_SIGNATURE_PROBABILITY) return true;
     const surroundings = getRegionBox(segmentation, region, MAX_LABEL_DISTANCE);
     const isLabelled = labels.some(({ box }) => isOverlapping(box, surroundings));
-    const minProbability = isLabelled
-      ? MIN_LABELLED_SIGNATURE_PROBABILITY
-      : MIN_SIGNATURE_PROBABILITY;
-    return getMeanProbability(segmentation, 'signature', region) >= minProbability;
+    return (
+      isHandwritten(segmentation, region) &&
+      (isLabelled || probability >= MIN_LEGIBLE_SIGNATURE_PROBABILITY)
+    );
   }
   return mergeOverlappingBoxes(
     findRegions(segmentation, 'handwriting', SIGNATURE_LIMITS)
@@ -80,9 +93,9 @@ export function getUncoveredBoxes(
   coveredBoxes: Box[],
 ): Record<keyof UnreadInk, Box[]> {
   const strokes = eraseBoxes(segmentation, ink.handwriting, coveredBoxes, WORD_MARGIN);
-  const handwriting = findRegions(segmentation, 'handwriting', HANDWRITING_LIMITS, strokes).map(
-    (region) => getRegionBox(segmentation, region, STROKE_MARGIN),
-  );
+  const handwriting = findRegions(segmentation, 'handwriting', HANDWRITING_LIMITS, strokes)
+    .filter((region) => isHandwritten(segmentation, region))
+    .map((region) => getRegionBox(segmentation, region, STROKE_MARGIN));
   const lines = eraseBoxes(segmentation, ink.print, [...coveredBoxes, ...handwriting], WORD_MARGIN);
   const print = findRegions(segmentation, 'print', PRINT_LIMITS, lines)
     .map((region) => getRegionBox(segmentation, region, WORD_MARGIN))
