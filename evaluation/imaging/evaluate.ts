@@ -15,7 +15,7 @@ async function main(): Promise<void> {
   const { values: options, positionals } = parseArgs({
     allowPositionals: true,
     options: {
-      seed: { type: 'string', default: 'held-out' },
+      seed: { type: 'string', default: 'report' },
       'failure-directory': { type: 'string' },
     },
   });

@@ -16,7 +16,8 @@ import type { GraphicsDetector, PageGraphics } from './graphicsDetector';
 import { findPictures, isInPicture } from './pictures';
 import { sparePrintedWords } from './printedWords';
 import { createSegmenter } from './segmenter';
-import { findSignatures, findUnreadInk, getUncoveredBoxes, hasInkInBox } from './writing';
+import { findSignatures } from './signatures';
+import { findUnreadInk, getUncoveredBoxes, hasInkInBox } from './writing';
 
 export type GraphicsDependencies = ImagingRuntime & { readGrayPage: GrayPageReader };
 
@@ -26,6 +27,9 @@ const MIN_PIXEL_COUNT = 650_000;
 const MAX_PIXEL_COUNT = 3_000_000;
 const MAX_SCALE = 1.5;
 const OVERVIEW_REDUCTION = 4;
+/** How much handwriting a word may show and stay visible, in general and at a certain signature. */
+const MAX_CROSSING = 0.3;
+const MAX_SIGNATURE_CROSSING = 0.03;
 
 /** Brings the page's text to the size that the segmenter reads best, within its pixel budget. */
 function chooseScale({ width, height }: Size, { words }: PageText): number {
@@ -63,25 +67,32 @@ export function createGraphicsDetector(dependencies: GraphicsDependencies): Grap
       heads.filter((head) => isInPicture(detail, overview, head)),
     );
     const barcodes = findBarcodes(detail, overview, pageText);
-    const signatures = findSignatures(detail, pageText);
+    const { certain, likely } = findSignatures(detail, pageText);
     const unreadInk = findUnreadInk(detail, pageText);
 
     // At the end of the text, a region yields its placeholder to a value that lies under it.
     const span = { charStart: pageText.text.length, charEnd: pageText.text.length };
-    const createFindings = (subtype: string, regions: Box[]): Finding[] =>
+    const createFindings = (
+      subtype: string,
+      regions: Box[],
+      maxCrossing = MAX_CROSSING,
+    ): Finding[] =>
       regions
-        .map((box) => (subtype === 'barcode' ? [box] : sparePrintedWords(detail, pageText, box)))
+        .map((box) =>
+          subtype === 'barcode' ? [box] : sparePrintedWords(detail, pageText, box, maxCrossing),
+        )
         .filter((boxes) => boxes.length > 0)
         .map((boxes) => ({ type: 'other', subtype, value: '', ...span, boxes }));
     return {
       hasUnreadInk: (box) => hasInkInBox(detail, unreadInk, box),
       listFindings(coveredBoxes) {
-        const boxes = [...coveredBoxes, ...faces, ...barcodes, ...signatures];
+        const boxes = [...coveredBoxes, ...faces, ...barcodes, ...certain, ...likely];
         const { handwriting, print } = getUncoveredBoxes(detail, unreadInk, boxes);
         return [
           ...createFindings('barcode', barcodes),
           ...createFindings('face', faces),
-          ...createFindings('signature', signatures),
+          ...createFindings('signature', certain, MAX_SIGNATURE_CROSSING),
+          ...createFindings('signature', likely),
           ...createFindings('handwriting', handwriting),
           ...createFindings('unread_text', print),
         ];

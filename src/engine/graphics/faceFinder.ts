@@ -16,7 +16,7 @@ import { scaleBox } from './boxOperations';
 export type FaceFinder = (image: SkImage, region: Box) => Promise<Box[]>;
 
 const ROTATIONS: Rotation[] = [0, 90, 270, 180];
-const MIN_UPRIGHT_SCORE = 0.2;
+const MIN_UPRIGHT_SCORE = 0.3;
 const MIN_TURNED_SCORE = 0.4;
 /** The model's box runs from the brows to the chin. */
 const HEAD_SCALE = 1.3;

@@ -3,13 +3,13 @@ import { sumValues } from '../recognition/statistics';
 import { mergeOverlappingBoxes, scaleBox, WHOLE_PAGE } from './boxOperations';
 import { findRegions, getBoxProbability, getRegionBox, type Segmentation } from './segmentation';
 
-const PICTURE_LIMITS = { minCellCount: 60, minProbability: 0.68 };
+const PICTURE_LIMITS = { minCellCount: 60, minProbability: 0.7 };
 const CONTEXT_SCALE = 1.5;
 /** Of a page that is one photograph, the segmenter marks at least this share. */
 const MIN_PHOTOGRAPH_SHARE = 0.3;
 /** A shadow across text can pass for a picture. */
 const MAX_PRINT_PROBABILITY = 0.03;
-const MIN_HEAD_PICTURE_PROBABILITY = 0.3;
+const MIN_HEAD_PICTURE_PROBABILITY = 0.45;
 
 /** Returns the parts of the page in which to look for faces. */
 export function findPictures(detail: Segmentation, overview: Segmentation): Box[] {

@@ -2,7 +2,6 @@ import type { Box } from '../../types/geometry';
 import type { PageText } from '../../types/page';
 import type { Run } from '../recognition/bands';
 import { isUncertainWord } from '../review/readability';
-import { isOverlapping, mergeOverlappingBoxes } from './boxOperations';
 import { isAmount } from './printedWords';
 import {
   countCells,
@@ -14,52 +13,25 @@ import {
   type Segmentation,
 } from './segmentation';
 
-const SIGNATURE_LIMITS = { minCellCount: 45, minProbability: 0.42 };
 const HANDWRITING_LIMITS = { minCellCount: 14, minProbability: 0.42 };
 /** Broken print resembles handwriting, whose probability must exceed that of print by this much. */
 const MIN_LEAD_OVER_PRINT = 0.42;
 const MIN_SMALL_LEAD_OVER_PRINT = 0.55;
+const SMALL_CELL_COUNT = 45;
 const PRINT_LIMITS = { minCellCount: 14, minProbability: 0.6 };
-const MIN_SIGNATURE_PROBABILITY = 0.45;
-const MIN_LEGIBLE_SIGNATURE_PROBABILITY = 0.25;
-const SIGNATURE_LABEL = /^\W*(?:sign(?:atures?|ed)?|initials?|sincerely|regards|yours|witness)\b/i;
 /** A checked box, a bullet or a line number is shorter than this. */
 const MIN_LINE_ASPECT_RATIO = 2.5;
 const MIN_FIELD_CELL_COUNT = 8;
-/** Distances in cells. The mask of a stroke is wider than its ink, and a thin tail fades out of it. */
+/** Distances in cells. The mask of a stroke is wider than its ink. */
 const WORD_MARGIN = 1;
 const STROKE_MARGIN = 0.5;
-const SIGNATURE_MARGIN = 1.5;
-const MAX_LABEL_DISTANCE = 6;
 
-function isHandwritten(segmentation: Segmentation, region: Run[]): boolean {
+export function isHandwritten(segmentation: Segmentation, region: Run[]): boolean {
   const lead =
     getMeanProbability(segmentation, 'handwriting', region) -
     getMeanProbability(segmentation, 'print', region);
-  const isSmall = countCells(region) < SIGNATURE_LIMITS.minCellCount;
+  const isSmall = countCells(region) < SMALL_CELL_COUNT;
   return lead >= (isSmall ? MIN_SMALL_LEAD_OVER_PRINT : MIN_LEAD_OVER_PRINT);
-}
-
-/** Finds handwriting that looks like a signature or is labelled as one, whatever was read in it. */
-export function findSignatures(segmentation: Segmentation, { text, words }: PageText): Box[] {
-  const labels = words.filter((word) =>
-    SIGNATURE_LABEL.test(text.slice(word.charStart, word.charEnd)),
-  );
-  function isSignature(region: Run[]): boolean {
-    const probability = getMeanProbability(segmentation, 'signature', region);
-    if (probability >= MIN_SIGNATURE_PROBABILITY) return true;
-    const surroundings = getRegionBox(segmentation, region, MAX_LABEL_DISTANCE);
-    const isLabelled = labels.some(({ box }) => isOverlapping(box, surroundings));
-    return (
-      isHandwritten(segmentation, region) &&
-      (isLabelled || probability >= MIN_LEGIBLE_SIGNATURE_PROBABILITY)
-    );
-  }
-  return mergeOverlappingBoxes(
-    findRegions(segmentation, 'handwriting', SIGNATURE_LIMITS)
-      .filter(isSignature)
-      .map((region) => getRegionBox(segmentation, region, SIGNATURE_MARGIN)),
-  );
 }
 
 /** Handwriting that no confident word accounts for, and print in which no word was found. */
