@@ -23,6 +23,13 @@ describe('the bundled model', () => {
     expect(values).toEqual([`name: ${name}`]);
   });
 
+  it.each(['For value paid, Grantors convey the land.', 'He is due for Bordetella in spring.'])(
+    'leaves the domain term in %j readable',
+    async (text) => {
+      expect(await detectValues(text, models)).toEqual([]);
+    },
+  );
+
   it('finds an inverted name as one value', async () => {
     expect(await detectValues('Patient: OKONJO, NGOZI A', models)).toEqual([
       'name: OKONJO, NGOZI A',

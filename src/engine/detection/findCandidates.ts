@@ -77,7 +77,10 @@ export function findCandidates(
   const modelled = modelCandidates
     .filter((candidate) => !isPrinted(candidate))
     .map((candidate) => alignWithRules(candidate, ruleCandidates));
-  const addresses = [...detectAddresses(layout), ...modelled.filter((c) => c.type === 'address')];
+  const addresses = [
+    ...modelled.filter(({ type }) => type === 'address'),
+    ...detectAddresses(layout),
+  ];
   const names = modelled.filter((candidate) => candidate.type === 'name');
   return [
     ...fieldValues.filter(({ type, subtype }) => type === 'ssn' || subtype === 'tax_id'),

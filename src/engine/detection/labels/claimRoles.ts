@@ -8,29 +8,47 @@ const ROLE_AFTER = new RegExp(
   String.raw`^(?:, | \()(?:the |an? |claims? |field )?${ROLE}\b(?!:)`,
   'i',
 );
+const EVENT = '(?:loss|accident|incident|crash|occurrence)';
+const LOSS_LOCATION_BEFORE = new RegExp(
+  String.raw`\b(?:${EVENT} (?:location|address|site)|(?:location|place|address) of (?:the )?${EVENT}):?[ \t]*$`,
+  'i',
+);
 const CONTEXT_LENGTH = 32;
 
-function findRole({ text, tokens, cellOfToken }: PageLayout, name: Candidate): string | undefined {
-  const cell = cellOfToken[findSpanIndex(tokens, name.charStart)];
-  const matchLabel = (label: Cell | undefined) =>
-    label && cell.charStart === name.charStart ? ROLE_BEFORE.exec(getSpanText(text, label)) : null;
+/** Matches `pattern` against the text before `value`, the cell above it and its column's header. */
+function matchLabel(
+  { text, tokens, cellOfToken }: PageLayout,
+  value: Candidate,
+  pattern: RegExp,
+): RegExpExecArray | null {
+  const cell = cellOfToken[findSpanIndex(tokens, value.charStart)];
+  const matchCell = (label: Cell | undefined) =>
+    label && cell.charStart === value.charStart ? pattern.exec(getSpanText(text, label)) : null;
+  return (
+    pattern.exec(getTextBefore(text, value, CONTEXT_LENGTH)) ??
+    matchCell(cell.above) ??
+    matchCell(cell.header)
+  );
+}
+
+function findRole(layout: PageLayout, value: Candidate): string | undefined {
+  if (value.type === 'address')
+    return matchLabel(layout, value, LOSS_LOCATION_BEFORE) ? 'loss_location' : undefined;
   const match =
-    ROLE_BEFORE.exec(getTextBefore(text, name, CONTEXT_LENGTH)) ??
-    ROLE_AFTER.exec(getTextAfter(text, name, CONTEXT_LENGTH)) ??
-    matchLabel(cell.above) ??
-    matchLabel(cell.header);
+    ROLE_AFTER.exec(getTextAfter(layout.text, value, CONTEXT_LENGTH)) ??
+    matchLabel(layout, value, ROLE_BEFORE);
   return match?.[1].toLowerCase();
 }
 
-/** Gives the names of claimants, witnesses and adjusters their role as subtype. */
+/** Gives claimants, witnesses, adjusters and labelled loss locations their role as subtype. */
 export function assignClaimRoles(layout: PageLayout, candidates: Candidate[]): Candidate[] {
-  const roleByName = new Map<string, string>();
-  for (const name of candidates.filter(({ type }) => type === 'name')) {
-    const role = findRole(layout, name);
-    if (role) roleByName.set(getSpanText(layout.text, name), role);
+  const roleByValue = new Map<string, string>();
+  for (const value of candidates.filter(({ type }) => type === 'name' || type === 'address')) {
+    const role = findRole(layout, value);
+    if (role) roleByValue.set(getSpanText(layout.text, value), role);
   }
   return candidates.map((candidate) => {
-    const subtype = roleByName.get(getSpanText(layout.text, candidate));
+    const subtype = roleByValue.get(getSpanText(layout.text, candidate));
     return subtype ? { ...candidate, subtype } : candidate;
   });
 }

@@ -42,6 +42,15 @@ const ABBREVIATIONS = createWordSet(`
 const FIELD_LABELS = createWordSet(`
   birthdate dob ssn mrn zip phone telephone fax email relationship acct iban invoice cashier`);
 
+/** Capitalized like names and rare in general English: legal roles, and what animals are treated for. */
+const DOMAIN_TERMS = createWordSet(`
+  grantor grantors grantee grantees lessor lessors lessee lessees sublessor sublessee mortgagor
+  mortgagors mortgagee guarantor guarantors obligor obligee assignor assignee licensor licensee
+  settlor settlors trustor trustors testator testatrix executrix affiant declarant decedent
+  appellant appellants appellee appellees indemnitor indemnitee
+  bordetella leptospira leptospirosis lepto giardia parvo parvovirus distemper ehrlichia anaplasma
+  coccidia malassezia demodex calicivirus panleukopenia parainfluenza heartworm`);
+
 type Range = { first: number; last: number };
 
 function followsSentenceEnd(tokens: Token[], index: number): boolean {
@@ -73,6 +82,7 @@ function findRanges(layout: PageLayout, scores: TokenScores): Range[] {
       scores.privacy[index] >= EXTENSION_THRESHOLD &&
       (!token.isAlphanumeric || isCapitalized(token.text) || isConfident(tokens, scores, index)) &&
       !FIELD_LABELS.has(token.key) &&
+      !DOMAIN_TERMS.has(token.key) &&
       !overlapsAny(amounts, token) &&
       !overlapsAny(publicTerms, token);
     if (!isPrivate) current = undefined;

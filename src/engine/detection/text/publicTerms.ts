@@ -28,7 +28,7 @@ function matchWords(tokens: Token[], index: number, words: string[]): Token | un
   return tokens[index];
 }
 
-/** Finds the diagnoses, breeds and products that are named like a person or a pet, in order. */
+/** Finds the diagnoses, breeds, products and labels that can pass for a name, in order. */
 export function findPublicTerms(tokens: Token[]): TextSpan[] {
   termsByFirstWord ??= indexTerms();
   const spans: TextSpan[] = [];
