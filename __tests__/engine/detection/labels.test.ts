@@ -31,6 +31,7 @@ it.each([
 
 it.each([
   ['Account 002 799 6742', 'account: 002 799 6742'],
+  ['DOB 3761', 'birth_date: 3761'],
   ['DOB 3/7/61', 'birth_date: 3/7/61'],
   ['Routing 271974635', 'routing: 271974635'],
 ])('takes the type of %j from its label', async (text, expected) => {

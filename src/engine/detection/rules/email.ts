@@ -17,6 +17,10 @@ const DOMAIN = new RegExp(
 const PROVIDER_ADDRESS =
   /\b(?!www\.)[a-z][\w.+-]{2,40} ?(?:[©®&]|[([]at?[)\]])? ?(?<![\w.] |\.)(?:gmail|yahoo|hotmail|outlook|icloud|aol)\.com\b/gi;
 
+/** In broken print an at sign reads as "(a)" or gains stray marks, and the domain can lose its dot. */
+const BROKEN_ADDRESS =
+  /(?<![\w.+-])[\w.+-]{2,64}(?:[(:;'"]{0,2}@[):;,.'"]{0,2}[a-z]{3}[\w.-]{0,60}\w|(?:\([aeiouw@]{1,2}[):;,.'"]{0,2}|[©®]) ?[\w-]{2,40}\.(?:com|org|net|edu|gov)\b)/gi;
+
 const SPELLED_ADDRESS =
   /\b[\w.+-]{1,40}(?: ?[([]at[)\]] ?[\w.-]{1,40}(?:\.| ?[([]dot[)\]] ?| dot )|(?: dot \w{1,20})? at [\w-]{1,40} dot )[a-z]{2,6}\b/gi;
 const EMAIL = { type: 'email' } as const;
@@ -43,6 +47,7 @@ export function detectEmails({ text }: PageLayout): Candidate[] {
   }
   // These patterns are tried at every word, so a quick search comes first.
   if (/\.com/i.test(text)) emails.push(...matchCandidates(text, PROVIDER_ADDRESS, EMAIL));
+  if (/[@©®]|\w\(/.test(text)) emails.push(...matchCandidates(text, BROKEN_ADDRESS, EMAIL));
   if (/at[)\]]| dot /i.test(text)) emails.push(...matchCandidates(text, SPELLED_ADDRESS, EMAIL));
   return emails;
 }

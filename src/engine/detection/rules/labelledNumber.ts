@@ -13,7 +13,7 @@ function fitsLabel(value: string, kind: ValueKind, isExplicit: boolean): boolean
   const digitCount = countDigits(value);
   const length = value.replace(/[^\dA-Za-z]/g, '').length;
   if (kind.type === 'phone') return LOCAL_PHONE.test(value);
-  if (kind.type === 'date') return digitCount >= 5 && !isPublicNumber(value);
+  if (kind.type === 'date') return digitCount >= 4 && !isPublicNumber(value);
   if (/^(?:19|20)\d\d$/.test(value)) return isExplicit && kind.type !== 'other';
   if (digitCount === 0 || (isPublicNumber(value) && !(isExplicit && digitCount >= 4))) return false;
   const isSpecific = kind.type !== 'other' || kind.subtype !== undefined;
