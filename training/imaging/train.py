@@ -1,12 +1,10 @@
 """Trains the page finder or the graphics segmenter and writes its checkpoint."""
 
 import argparse
-import random
 from collections.abc import Callable
 from functools import partial
 from pathlib import Path
 
-import cv2
 import numpy as np
 import torch
 from cv2.typing import MatLike
@@ -18,7 +16,7 @@ from imaging.page_designs import generate_designs
 from imaging.page_finder import PageFinder
 from imaging.page_photos import generate_photo
 from recognition.layers import TrainableModel
-from recognition.optimization import train_model
+from recognition.optimization import configure_process, train_model
 
 DEFAULT_STEP_COUNTS = {"page-finder": 2_500, "graphics-segmenter": 21_000}
 BATCH_SIZE = 12
@@ -44,11 +42,7 @@ def main() -> None:
     parser.add_argument("--seed", type=int, default=1)
     arguments = parser.parse_args()
 
-    random.seed(arguments.seed)
-    torch.manual_seed(arguments.seed)
-    torch.set_num_threads(1)
-    torch.set_flush_denormal(True)
-    cv2.setNumThreads(0)
+    configure_process(arguments.seed)
     model: TrainableModel
     generate_sample: SampleGenerator
     if arguments.model == "page-finder":

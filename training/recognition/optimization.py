@@ -1,9 +1,11 @@
 """The training loop: Muon for convolution kernels and AdamW for the other parameters."""
 
+import random
 import time
 from collections.abc import Callable
 from pathlib import Path
 
+import cv2
 import torch
 from torch import Tensor
 from torch.optim.swa_utils import AveragedModel, get_ema_multi_avg_fn
@@ -16,6 +18,15 @@ MOMENTUM = 0.95
 WARMUP_STEP_COUNT = 50
 DECAY_SHARE = 0.7
 CHECKPOINT_INTERVAL = 250
+
+
+def configure_process(seed: int) -> None:
+    """Seed the random number generators, and limit the libraries to one thread."""
+    random.seed(seed)
+    torch.manual_seed(seed)
+    torch.set_num_threads(1)
+    torch.set_flush_denormal(True)
+    cv2.setNumThreads(0)
 
 
 def orthogonalize_matrix(matrix: Tensor) -> Tensor:

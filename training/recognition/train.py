@@ -1,18 +1,16 @@
 """Trains the line detector or the line reader and writes its checkpoint."""
 
 import argparse
-import random
 from functools import partial
 from pathlib import Path
 
-import cv2
 import torch
 from torch import Tensor
 
 from recognition.detector_model import LineDetector
 from recognition.detector_samples import generate_crop
 from recognition.fonts import FontCatalog
-from recognition.optimization import train_model
+from recognition.optimization import configure_process, train_model
 from recognition.page_layout import PageLayout
 from recognition.reader_model import LineReader
 from recognition.reader_samples import generate_strip
@@ -45,11 +43,7 @@ def main() -> None:
     parser.add_argument("--seed", type=int, default=1)
     arguments = parser.parse_args()
 
-    random.seed(arguments.seed)
-    torch.manual_seed(arguments.seed)
-    torch.set_num_threads(1)
-    torch.set_flush_denormal(True)
-    cv2.setNumThreads(0)
+    configure_process(arguments.seed)
     sources = FontCatalog(arguments.font_directory), TextGenerator(arguments.data_directory)
     step_count = arguments.step_count or DEFAULT_STEP_COUNTS[arguments.model]
     is_detector = arguments.model == "detector"
