@@ -1,4 +1,5 @@
 import type { InferenceRuntime } from '../runtime/inference';
+import { createLazyLoader } from '../runtime/lazyLoader';
 import type { Candidate } from './candidate';
 import { loadLexicon } from './tagger/lexicon';
 import { createTagger, type KnownAnswer, type Tagger } from './tagger/tagger';
@@ -23,14 +24,6 @@ async function loadTagger(inference: InferenceRuntime): Promise<Tagger> {
 
 /** The model loads at first use. After a failed load, the next use tries again. */
 export function createEntityModel(inference: InferenceRuntime): EntityModel {
-  let tagger: Promise<Tagger> | undefined;
-  return {
-    async findEntities(layout, signal) {
-      tagger ??= loadTagger(inference).catch((error: unknown) => {
-        tagger = undefined;
-        throw error;
-      });
-      return (await tagger)(layout, signal);
-    },
-  };
+  const getTagger = createLazyLoader(() => loadTagger(inference));
+  return { findEntities: async (layout, signal) => (await getTagger())(layout, signal) };
 }

@@ -4,6 +4,7 @@ import type { PageImage } from '../../types/page';
 import type { SkiaApi } from '../runtime/skia';
 import { decodeImage, drawImage, encodeJpeg } from './pageImage';
 import { drawResized, getImageSize, limitSize } from './resampling';
+import { rotateBox, rotateImage } from './rotation';
 
 export function withDecodedImage<T>(
   skia: SkiaApi,
@@ -18,17 +19,20 @@ export function withDecodedImage<T>(
   }
 }
 
-export function renderJpeg(
-  skia: SkiaApi,
-  size: Size,
-  draw: (canvas: SkCanvas) => void,
-): Uint8Array {
-  const image = drawImage(skia, size, draw);
+function encodeAndDisposeImage(image: SkImage): Uint8Array {
   try {
     return encodeJpeg(image);
   } finally {
     image.dispose();
   }
+}
+
+export function renderJpeg(
+  skia: SkiaApi,
+  size: Size,
+  draw: (canvas: SkCanvas) => void,
+): Uint8Array {
+  return encodeAndDisposeImage(drawImage(skia, size, draw));
 }
 
 /** Encodes the pixels again, so no metadata carries over. `maxSide` bounds the longer side. */
@@ -41,17 +45,10 @@ export function convertToJpeg(skia: SkiaApi, bytes: Uint8Array, maxSide = Infini
 
 export function rotatePageClockwise(skia: SkiaApi, page: PageImage): PageImage {
   const size = { width: page.height, height: page.width };
-  const bytes = withDecodedImage(skia, page.bytes, (image) =>
-    renderJpeg(skia, size, (canvas) => {
-      canvas.translate(size.width, 0);
-      canvas.rotate(90, 0, 0);
-      canvas.drawImage(image, 0, 0);
-    }),
+  const bytes = encodeAndDisposeImage(
+    withDecodedImage(skia, page.bytes, (image) => rotateImage(skia, image, 90)),
   );
-  const textLayer = page.textLayer.map((word) => {
-    const { x, y, w, h } = word.box;
-    return { ...word, box: { x: 1 - y - h, y: x, w: h, h: w } };
-  });
+  const textLayer = page.textLayer.map((word) => ({ ...word, box: rotateBox(word.box, 90) }));
   const { widthPoints: heightPoints, heightPoints: widthPoints } = page;
   return { ...size, widthPoints, heightPoints, bytes, textLayer };
 }

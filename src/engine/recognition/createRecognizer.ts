@@ -1,6 +1,8 @@
 import type { SkImage } from '@shopify/react-native-skia';
 import type { Rotation } from '../../types/geometry';
+import { rotateBox, rotateImage, toRotation } from '../imaging/rotation';
 import type { InferenceRuntime } from '../runtime/inference';
+import { createLazyLoader } from '../runtime/lazyLoader';
 import { CanceledError, yieldToEventLoop } from '../runtime/scheduling';
 import type { SkiaApi } from '../runtime/skia';
 import { createGrayPageReader, type GrayPage, type GrayPageReader } from './grayPage';
@@ -10,7 +12,7 @@ import { findSidewaysRotation } from './lineDirection';
 import type { ReadLine } from './lineReader';
 import { searchLines } from './lineSearch';
 import { loadRecognitionModels, type RecognitionModels } from './models';
-import { findPageRotation, rotateBox, rotateImage, toRotation } from './orientation';
+import { findPageRotation } from './orientation';
 import { readPage } from './pageReader';
 import type { Recognizer } from './recognizer';
 import { rereadDoubtfulWords } from './rereader';
@@ -50,14 +52,9 @@ export function createRecognizer({
   inference,
   readGrayPage = createGrayPageReader(inference),
 }: RecognizerDependencies): Recognizer {
-  let loading: Promise<RecognitionModels> | undefined;
-  const loadModels = (): Promise<RecognitionModels> =>
-    (loading ??= loadRecognitionModels(inference, (models) =>
-      verifyKnownAnswer(skia, readGrayPage, models),
-    ).catch((error: unknown) => {
-      loading = undefined;
-      throw error;
-    }));
+  const loadModels = createLazyLoader(() =>
+    loadRecognitionModels(inference, (models) => verifyKnownAnswer(skia, readGrayPage, models)),
+  );
 
   return {
     async recognize(image, textLayer, signal) {

@@ -1,4 +1,5 @@
 import type { InferenceRuntime, ModelSession } from './inference';
+import { createLazyLoader } from './lazyLoader';
 
 /**
  * Returns a function that loads the model at its first call, and rejects unless the model passes
@@ -20,10 +21,5 @@ export function createModelLoader(
     }
   }
 
-  let loading: Promise<ModelSession> | undefined;
-  return () =>
-    (loading ??= loadVerifiedModel().catch((error: unknown) => {
-      loading = undefined;
-      throw error;
-    }));
+  return createLazyLoader(loadVerifiedModel);
 }

@@ -1,3 +1,4 @@
+import { createLazyLoader } from '../../engine/runtime/lazyLoader';
 import type { FileStore, SecretStore } from './stores';
 import { loadVaultKey, type WebCrypto } from './vaultKey';
 
@@ -23,15 +24,7 @@ function createCipherParameters(path: string, iv: Uint8Array<ArrayBuffer>): AesG
 type VaultDependencies = { fileStore: FileStore; secretStore: SecretStore; crypto: WebCrypto };
 
 export function createVault({ fileStore, secretStore, crypto }: VaultDependencies): Vault {
-  let keyPromise: Promise<CryptoKey> | null = null;
-
-  function getKey(): Promise<CryptoKey> {
-    keyPromise ??= loadVaultKey(secretStore, crypto).catch((error: unknown) => {
-      keyPromise = null;
-      throw error;
-    });
-    return keyPromise;
-  }
+  const getKey = createLazyLoader(() => loadVaultKey(secretStore, crypto));
 
   async function writeFile(path: string, bytes: Uint8Array): Promise<void> {
     const nonce = crypto.getRandomValues(new Uint8Array(NONCE_BYTE_COUNT));
