@@ -1,8 +1,9 @@
-import type { SkCanvas, SkFont, SkImage, SkPaint, SkRect } from '@shopify/react-native-skia';
+import type { SkCanvas, SkFont, SkPaint, SkRect } from '@shopify/react-native-skia';
 import type { Detection } from '../../types/detection';
 import type { AnalyzedPage } from '../../types/document';
 import type { Box, Rotation, Size } from '../../types/geometry';
 import type { Segment } from '../../types/protectedText';
+import { withDisposalScope } from '../imaging/disposal';
 import { withDecodedImage } from '../imaging/jpegRendering';
 import { drawImage } from '../imaging/pageImage';
 import { getPlaceholderLabel } from '../placeholders/placeholderSyntax';
@@ -70,15 +71,15 @@ export async function burnInPage(
       label: getLabel(page, detection, segments),
       rects: getDetectionBoxes(page, detection).map((box) => toPixelRect(box, page)),
     }));
-  const font = skia.Font(await loadTypeface('mono'), BASE_FONT_SIZE);
-  const paint = skia.Paint();
   const { rotation } = page.analysis.pageText;
   const maxFontSize = Math.max(page.width, page.height) * MAX_LABEL_TO_PAGE_RATIO;
   const straightening = getStraightening(page);
-  const labelStyle = { font, paint, rotation, skewDegrees: straightening.skewDegrees, maxFontSize };
-  let coveredImage: SkImage | undefined;
-  try {
-    coveredImage = withDecodedImage(skia, imageBytes, (image) =>
+  const { skewDegrees } = straightening;
+  return withDisposalScope(async (track) => {
+    const font = track(skia.Font(await loadTypeface('mono'), BASE_FONT_SIZE));
+    const paint = track(skia.Paint());
+    const labelStyle = { font, paint, rotation, skewDegrees, maxFontSize };
+    const coveredImage = withDecodedImage(skia, imageBytes, (image) =>
       drawImage(skia, page, (canvas) => {
         canvas.drawImage(image, 0, 0);
         paint.setColor(skia.Color('black'));
@@ -88,10 +89,6 @@ export async function burnInPage(
       }),
     );
     // Resampling comes after the boxes, so that it cannot carry a hidden pixel outside of one.
-    return encodeStraightened(skia, coveredImage, straightening);
-  } finally {
-    coveredImage?.dispose();
-    font.dispose();
-    paint.dispose();
-  }
+    return encodeStraightened(skia, track(coveredImage), straightening);
+  });
 }
