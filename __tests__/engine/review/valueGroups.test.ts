@@ -27,3 +27,33 @@ test('covering all dates includes a shown birth date', () => {
   const [dates] = groupDetections([createAnalyzedPage('{!date/birth_date:1/2/1980}')]);
   expect(getValues(getTypeToggleTargets(dates, true))).toEqual(['1/2/1980']);
 });
+
+describe('regions of different kinds', () => {
+  const createRegion = (type, source) => ({
+    id: `${source} ${type}`,
+    type,
+    source,
+    value: '',
+    charStart: 0,
+    charEnd: 0,
+    redacted: true,
+  });
+  const listGroupedIds = (...detections) =>
+    groupDetections([{ detections }]).flatMap(({ type, values }) =>
+      values.map((group) => [type, ...group.detections.map(({ id }) => id)]),
+    );
+
+  test('an unread SSN field is not listed under the unread names', () => {
+    expect(listGroupedIds(createRegion('name', 'auto'), createRegion('ssn', 'auto'))).toEqual([
+      ['name', 'auto name'],
+      ['ssn', 'auto ssn'],
+    ]);
+  });
+
+  test('a drawn box does not share a toggle with an unread field', () => {
+    expect(listGroupedIds(createRegion('name', 'auto'), createRegion('name', 'manual'))).toEqual([
+      ['name', 'auto name'],
+      ['name', 'manual name'],
+    ]);
+  });
+});

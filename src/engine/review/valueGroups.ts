@@ -9,11 +9,14 @@ export type TypeGroup = { type: DetectionType; values: ValueGroup[] };
 // Detections are immutable, so a toggle normalizes only the detections that it replaces.
 const keysByDetection = new WeakMap<Detection, string>();
 
-/** Equal values share a key. Regions have no value, and share one by their subtype. */
+/** Equal values share a key. Regions have no value, and share one with their own kind only. */
 function getValueKey(detection: Detection): string {
   let key = keysByDetection.get(detection);
   if (key === undefined) {
-    key = isRegion(detection) ? `region:${detection.subtype}` : `text:${normalizeValue(detection)}`;
+    const { source, type, subtype } = detection;
+    key = isRegion(detection)
+      ? `region:${source}:${type}:${subtype}`
+      : `text:${normalizeValue(detection)}`;
     keysByDetection.set(detection, key);
   }
   return key;
