@@ -44,6 +44,30 @@ describe('the question', () => {
     },
   );
 
+  test.each([
+    ['{name:Hope Long}', 'is hope long the tenant', 'is [NAME_1] the tenant'],
+    ['{name:LONG, HOPE A}', 'is hope long the tenant', 'is [NAME_2] the tenant'],
+    ['{name:Hope Long}', 'what does ms long owe', 'what does ms [NAME_2] owe'],
+    ['{name/organization:Plain Field Works}', 'plain field works?', '[ORGANIZATION_1]?'],
+    ['{other/pet:Lucky}', 'is lucky sick', 'is [PET_1] sick'],
+    [LETTER, 'did marchbank pay', 'did [NAME_2] pay'],
+  ])('covers %s in the lower-case question "%s"', (markup, question, expected) => {
+    expect(typeQuestion(startChat([markup]), question).outgoing.question).toBe(expected);
+  });
+
+  test('keeps a common word that is only part of a covered name', () => {
+    const question = 'how long is the lease, i hope not too long';
+    expect(typeQuestion(startChat(['{name:Hope Long}']), question).outgoing.question).toBe(
+      question,
+    );
+  });
+
+  test('does not give a new value a placeholder that the question has literally', () => {
+    expect(typeQuestion(startChat([LETTER]), 'Is [NAME_2] {name:Rufus}?').outgoing.question).toBe(
+      'Is [NAME_2] [NAME_3]?',
+    );
+  });
+
   test('covers a surname alone', () => {
     expect(typeQuestion(startChat([LETTER]), 'Did Marchbanks pay?').outgoing.question).toMatch(
       /^Did \[NAME_\d\] pay\?$/,

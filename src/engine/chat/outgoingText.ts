@@ -1,7 +1,7 @@
 import type { ChatDocument, ChatTurn } from '../../types/chat';
 import type { Finding, ValueLists } from '../../types/detection';
 import type { TextSpan } from '../../types/page';
-import type { MarkedText, Segment } from '../../types/protectedText';
+import type { Mark, MarkedText, Segment } from '../../types/protectedText';
 import { normalizeValue } from '../detection/valueMatcher';
 import { createLeakFinder, getCoveredValues, type LeakFinder } from '../placeholders/leakCheck';
 import { findPlaceholders } from '../placeholders/placeholderSyntax';
@@ -9,6 +9,8 @@ import { createHeadingSegment, protectDocuments } from '../placeholders/protectD
 import { joinSections, joinSegments, protectText } from '../placeholders/protectText';
 import type { TokenMap } from '../placeholders/tokenMap';
 import { isSpanInside } from '../redaction/propagation';
+
+const WORD_INITIAL = /\b[a-z]/g;
 
 /** The part of the outgoing text that typing a question does not change. */
 export type ChatContext = {
@@ -79,11 +81,17 @@ function excludeSpansInside<T extends TextSpan>(spans: T[], outerSpans: TextSpan
   return spans.filter((span) => !outerSpans.some((outer) => isSpanInside(span, outer)));
 }
 
+/** People type names in lower case, and a name made of common words matches only with capitals. */
+function findTypedValues(findLeaks: LeakFinder, text: string): Mark[] {
+  const marks = findLeaks({ text, marks: [] });
+  const capitalizedText = text.replace(WORD_INITIAL, (letter) => letter.toUpperCase());
+  return [...marks, ...findLeaks({ text: capitalizedText, marks })];
+}
+
 function markQuestion(context: ChatContext, turns: ChatTurn[], draft: QuestionDraft): MarkedText {
   const placeholders = findMentionedPlaceholders(draft.text, context.tokenMap);
-  const unmarked = { text: draft.text, marks: [] };
-  const matches = createChatLeakFinder(context, turns, unmarked)(unmarked);
-  const knownMarks = excludeSpansInside(matches, placeholders);
+  const findLeaks = createChatLeakFinder(context, turns, { text: draft.text, marks: [] });
+  const knownMarks = excludeSpansInside(findTypedValues(findLeaks, draft.text), placeholders);
   const newMarks = excludeSpansInside(draft.findings, [...knownMarks, ...placeholders]).map(
     (finding) => ({ ...finding, redacted: !context.shownValues.has(normalizeValue(finding)) }),
   );
@@ -102,7 +110,8 @@ export function buildOutgoing(
   draft: QuestionDraft,
 ): Outgoing {
   const tokenMap = context.tokenMap.clone();
-  // A placeholder that the AI made up must not come to mean a value later.
+  // A placeholder that the user or the AI made up must not come to mean a value later.
+  tokenMap.reserveLiteralPlaceholders(draft.text);
   for (const turn of turns) tokenMap.reserveLiteralPlaceholders(turn.rawAnswer);
   const markedQuestion = markQuestion(context, turns, draft);
   const findLeaks = createChatLeakFinder(context, turns, markedQuestion);
