@@ -30,3 +30,10 @@ test.each(['LAST_NAME_1', 'NAME_1_OLD', 'NAME_12', 'The name 1 time', 'It was cu
     expect(restoreText(text, ENTRIES)).toBe(text);
   },
 );
+
+test.each(['[NAME\u00a01]', '[\u202fNAME\u202f1\u202f]', '[NAME\u20111]'])(
+  'restores %j, which has a no-break space or hyphen',
+  (text) => {
+    expect(restoreText(text, ENTRIES)).toBe('Ada');
+  },
+);

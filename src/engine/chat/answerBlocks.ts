@@ -1,10 +1,25 @@
-import { lexer, type MarkedToken, type Token, type Tokens } from 'marked';
+import { Marked, type MarkedToken, type Token, type Tokens } from 'marked';
 import type { AnswerBlock, AnswerRun } from '../../types/chat';
 import type { TokenEntry } from '../../types/protectedText';
 import { restoreParts } from '../placeholders/restoreText';
 
 /** A private-use character. A value's index stands between two of them while Markdown is parsed. */
 const DELIMITER = '\uE000';
+
+const INVISIBLE_CHARACTER = new RegExp(`[${DELIMITER}\u200b\ufeff]`, 'g');
+
+/** An override returns `false` for the standard rule, and `undefined` to leave the sign as text. */
+const markdownParser = new Marked({
+  gfm: true,
+  breaks: true,
+  tokenizer: {
+    // A single tilde means "about".
+    del: (source) => (source.startsWith('~~') ? false : undefined),
+    // An asterisk inside a word multiplies: 5*3*2 must not be shown as 532.
+    emStrong: (source, _maskedSource, previousCharacter = '') =>
+      /^\*(?!\*)/.test(source) && /[\w%)]/.test(previousCharacter) ? undefined : false,
+  },
+});
 
 type RunStyle = Omit<AnswerRun, 'text'>;
 
@@ -44,9 +59,12 @@ function convertInlineTokens(tokens: Token[], values: string[], style: RunStyle 
 }
 
 function convertList(list: Tokens.List, values: string[], depth: number): AnswerBlock[] {
+  // An item's own number can cite a clause or a form's line, so only "1. 1. 1." is renumbered.
+  const numbers = list.items.map((item) => parseInt(item.raw, 10));
+  const isRepeated = new Set(numbers).size === 1;
   return list.items.flatMap((item, index) => {
     const bullet = item.task ? (item.checked ? '☑' : '☐') : '•';
-    const marker = list.ordered ? `${Number(list.start) + index}.` : bullet;
+    const marker = list.ordered ? `${numbers[index] + (isRepeated ? index : 0)}.` : bullet;
     const [first, ...others] = convertBlockTokens(item.tokens, values, depth + 1);
     if (!first) return [];
     return ['runs' in first ? { ...first, marker } : first, ...others];
@@ -86,10 +104,10 @@ function convertBlockTokens(tokens: Token[], values: string[], depth: number): A
 /** Parses an answer's Markdown, and only then inserts the real values, as plain text. */
 export function restoreAnswerBlocks(rawAnswer: string, entries: TokenEntry[]): AnswerBlock[] {
   const values: string[] = [];
-  const markdown = restoreParts(rawAnswer.replaceAll(DELIMITER, ''), entries)
+  const markdown = restoreParts(rawAnswer.replace(INVISIBLE_CHARACTER, ''), entries)
     .map(({ text, isRestored }) =>
       isRestored ? `${DELIMITER}${values.push(text) - 1}${DELIMITER}` : text,
     )
     .join('');
-  return convertBlockTokens(lexer(markdown, { gfm: true, breaks: true }), values, 0);
+  return convertBlockTokens(markdownParser.lexer(markdown), values, 0);
 }

@@ -2,9 +2,10 @@ import type { PrivateValue } from '../../types/detection';
 import type { TextSpan } from '../../types/page';
 
 const UNDERSCORE = String.raw`\\?_`;
-const SEPARATOR = `(?:${UNDERSCORE}|[ -])`;
+const SPACE = '[ \u00a0\u202f]';
+const SEPARATOR = `(?:${UNDERSCORE}|${SPACE}|[-\u2011])`;
 // [NAME_1], \[NAME\_1\], [ name 1 ]
-const BRACKETED = String.raw`\\?\[ {0,3}([a-z]+(?:${SEPARATOR}[a-z]+){0,3}${SEPARATOR}\d+) {0,3}\\?\]`;
+const BRACKETED = String.raw`\\?\[${SPACE}{0,3}([a-z]+(?:${SEPARATOR}[a-z]+){0,3}${SEPARATOR}\d+)${SPACE}{0,3}\\?\]`;
 // NAME_1 and _NAME_1_, but not LAST_NAME_1 or NAME_1_OLD
 const BARE = String.raw`(?<![a-z\d](?:${UNDERSCORE})?)((?:[a-z]+${UNDERSCORE}){1,4}\d+)(?!(?:${UNDERSCORE})?[a-z\d])`;
 const PLACEHOLDER_PATTERN = new RegExp(`${BRACKETED}|${BARE}`, 'gi');
