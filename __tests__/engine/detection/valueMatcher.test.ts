@@ -68,6 +68,15 @@ it('does not match a date that differs in one digit', () => {
   expect(findRepeats('date', '03/07/1961', 'Seen 03/08/1961')).toEqual([]);
 });
 
+it.each([
+  ['subtype', { type: 'other', subtype: 'pet', value: 'Lucky' }, { type: 'other', value: 'Lucky' }],
+  ['case', { type: 'name', value: 'Hope Long' }, { type: 'name', value: 'hope long' }],
+  ['separators', { type: 'other', value: '125000' }, { type: 'other', value: '1,250.00' }],
+])('matches a value that differs from an earlier one only in its %s', (_, earlier, later) => {
+  const text = `about ${later.value.toLowerCase()} today`;
+  expect(createValueMatcher([earlier, later]).findMatches(text)).toMatchObject([{ source: later }]);
+});
+
 it('covers later mentions on the page of a detected name', async () => {
   const entityModel = createFakeEntityModel(['Ann Tull']);
   expect(await detectValues('Ann Tull paid.\nTULL\t40.00', { entityModel })).toEqual([
@@ -81,6 +90,8 @@ describe('normalizeValue', () => {
 
   it.each([
     ['512-44-9087', '512 44 9087'],
+    ['512-44-9087', '5 1 2 4 4 9 0 8 7'],
+    ['03/07/1961', '03-07-1961'],
     ['Ann\nTull', 'ANN TULL'],
   ])('equates %j and %j', (first, second) => {
     expect(normalize(first)).toBe(normalize(second));
@@ -88,6 +99,9 @@ describe('normalizeValue', () => {
 
   it.each([
     ['1/11/25', '11/1/25'],
+    ['1 / 11 / 25', '11 / 1 / 25'],
+    ['May 1-3, 2024', 'May 13, 2024'],
+    ['12 3rd Street', '1 23rd Street'],
     ['12.50', '1250'],
   ])('distinguishes %j from %j', (first, second) => {
     expect(normalize(first)).not.toBe(normalize(second));

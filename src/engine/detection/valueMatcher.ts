@@ -7,7 +7,14 @@ import { findAmounts } from './text/amounts';
 import { cleanText } from './text/cleanText';
 import { isCommonWord } from './text/nameWords';
 import { findSpanIndex, getTextBefore } from './text/spans';
-import { getShape, hasDigit, isCapitalized, type Token, tokenizeWords } from './text/tokens';
+import {
+  countDigits,
+  getShape,
+  hasDigit,
+  isCapitalized,
+  type Token,
+  tokenizeWords,
+} from './text/tokens';
 
 /** The matched text can differ from `source.value`: a surname alone, or a misread number. */
 export type ValueMatch = TextSpan & { source: PrivateValue };
@@ -21,18 +28,24 @@ type Search = { text: string; words: Token[]; shapes: string[]; amounts: TextSpa
 /** `first` and `last` are indexes of `Search.words`. */
 type WordMatch = { first: number; last: number; pattern: Pattern };
 
-/** Separators carry meaning here: 1/11/25 is not 11/1/25, and 12.50 is not 1250. */
-const NUMERIC_DATE = /^(\d\d?|\d{4})[-/.](\d\d?)[-/.](\d\d?|(?:19|20)\d\d)$/;
+/** Separators carry meaning here: 1/11/25 is not 11/1/25, May 1-3 is not May 13, 12.50 is not 1250. */
+const SHORT_NUMBER_SEPARATOR = /(?<=(?:^|\D)\d\d?)[-./ ]+(?=\d\d?(?!\d))/g;
 const DECIMAL_NUMBER = /^\D{0,4}[\d,]{1,20}\.\d\d?\D{0,4}$/;
 const YEAR_OR_FORM_NUMBER = /^(?:(?:19|20)\d\d|1040|1041|1065|109[589]|1120)$/;
+/** More digits in short groups are one identifier, as in comb boxes. */
+const MAX_DATE_DIGIT_COUNT = 8;
 const MAX_SEPARATOR_LENGTH = 3;
 
 /** Two values are the same value when this returns the same string for both. */
 export function normalizeValue({ value }: PrivateValue): string {
   const text = cleanText(value).text.normalize('NFKC').toLowerCase().replace(/\s+/g, ' ').trim();
   if (text.includes('@')) return text.replace(/ /g, '');
-  if (NUMERIC_DATE.test(text)) return text.replace(NUMERIC_DATE, '$1/$2/$3');
   if (DECIMAL_NUMBER.test(text)) return text.replace(/,/g, '');
+  const mayBeDate = countDigits(text) <= MAX_DATE_DIGIT_COUNT;
+  return removeDigitSeparators(mayBeDate ? text.replace(SHORT_NUMBER_SEPARATOR, '|') : text);
+}
+
+function removeDigitSeparators(text: string): string {
   return text.replace(/[-./() ]+/g, (separator, index: number) =>
     hasDigit(text.charAt(index - 1) + text.charAt(index + separator.length)) ? '' : separator,
   );

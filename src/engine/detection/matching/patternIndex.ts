@@ -25,6 +25,18 @@ function toleratesError({ key, isNumeric, source, containsAmount }: Pattern): bo
   return key.length >= (isNumeric ? MIN_SIMILAR_NUMBER_LENGTH : MIN_SIMILAR_WORD_LENGTH);
 }
 
+/** Whether two patterns match in the same places. */
+function isEquivalent(first: Pattern, second: Pattern): boolean {
+  return (
+    first.key === second.key &&
+    first.source.type === second.source.type &&
+    first.source.subtype === second.source.subtype &&
+    first.wordCount === second.wordCount &&
+    first.isCapitalized === second.isCapitalized &&
+    first.containsAmount === second.containsAmount
+  );
+}
+
 /** Every lookup takes time that depends on the shape's length, not on the number of `patterns`. */
 export function createPatternIndex(patterns: Pattern[]): PatternIndex {
   const patternsByShape = new Map<string, Pattern[]>();
@@ -39,10 +51,7 @@ export function createPatternIndex(patterns: Pattern[]): PatternIndex {
     const { shape } = pattern;
     const sameShape = patternsByShape.get(shape);
     if (sameShape) {
-      const isKnown = sameShape.some(
-        ({ key, source }) => key === pattern.key && source.type === pattern.source.type,
-      );
-      if (!isKnown) sameShape.push(pattern);
+      if (!sameShape.some((other) => isEquivalent(other, pattern))) sameShape.push(pattern);
       continue;
     }
     patternsByShape.set(shape, [pattern]);
