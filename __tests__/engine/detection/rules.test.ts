@@ -19,6 +19,7 @@ describeDetector(
     '512 44 9087',
     '512.44.9087',
     '512–44–9087',
+    '512\u204344\ufe639087',
     '512449087',
     '917-74-2650',
     'XXX-XX-9087',
@@ -55,6 +56,7 @@ describeDetector(
     'm.okonkwo+taxes@mail.example.com',
     "fenella.o'dwyer@example.net",
     'renée@example.fr',
+    'rene\u0301e@mu\u0308nchen.example',
     'jo.park@\nexample.org',
     'jo.park@example, org',
     'jo.park(@example.org',
@@ -137,6 +139,10 @@ it('finds a month and day in a table cell', async () => {
   expect(await detectValues('07/14\tGroceries\t12.50')).toEqual(['date: 07/14']);
 });
 
+it('finds a written date after a number in a comma-separated row', async () => {
+  expect(await detectValues('512-44-9087,17 Mar 1961')).toContain('date: 17 Mar 1961');
+});
+
 it('finds the routing and account fields of a MICR line', async () => {
   expect(await detectValues('⑆067183928⑆ 4417029358⑈ 1062')).toEqual([
     'routing: 067183928',
@@ -163,6 +169,21 @@ it('finds a user name and a password', async () => {
     'password: tulip!42',
   ]);
 });
+
+it.each([
+  ['on the next line', 'Password:\n', 'tulip!42'],
+  ['in the next cell', 'Password\t', 'tulip!42'],
+  ['of any length', 'Password: ', 'tulip!'.repeat(20)],
+])('finds a password %s', async (_, label, password) => {
+  expect(await detectValues(label + password)).toEqual([`password: ${password}`]);
+});
+
+it.each(['Password:\nSignature', 'Username\tPassword\tNotes'])(
+  'does not take the next label of %j for a credential',
+  async (text) => {
+    expect(await detectValues(text)).toEqual([]);
+  },
+);
 
 it('leaves the product codes of a receipt readable', async () => {
   const receipt = 'MILK 036000291452 3.49\nSODA 012000161155 1.99\nGUM 022000159335 0.99';

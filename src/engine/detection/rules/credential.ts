@@ -1,8 +1,14 @@
 import type { Candidate } from '../candidate';
 import type { PageLayout } from '../text/layout';
 
-const CREDENTIAL =
-  /\b(pass(?:word|phrase)|pwd|user ?(?:name|id)|login(?: id)?)(?: ?[:=][ \t]{0,8}| is (?=\S{0,63}\d))(\S{3,64})/gi;
+const LABEL = 'pass(?:word|phrase)|pwd|user ?(?:name|id)|login(?: id)?';
+const EXPLICIT_SEPARATOR = String.raw` ?[:=][ \t]{0,8}`;
+/** What follows these can be prose or the next label, so it needs a digit. */
+const IMPLICIT_SEPARATOR = String.raw`(?: is |\t|: ?\n)(?=\S{0,63}\d)`;
+const CREDENTIAL = new RegExp(
+  String.raw`\b(${LABEL})(?:${EXPLICIT_SEPARATOR}|${IMPLICIT_SEPARATOR})(\S{3,})`,
+  'gi',
+);
 
 /** Finds labelled passwords and user names. */
 export function detectCredentials({ text }: PageLayout): Candidate[] {

@@ -12,13 +12,15 @@ const SPELLED_DAY =
 const SPACE = '\\s{0,3}';
 const YEAR = "(?:(?:1[89]|20)\\d\\d|'\\d\\d)";
 const DAYS = `${DAY}(?:${SPACE}(?:-|,|and|to|or|&)${SPACE}${DAY}){0,3}`;
+/** Not inside an amount. A comma after four or more digits separates two fields. */
+const NUMBER_START = '(?<![\\d$]|\\d\\.|\\b\\d{1,3},)';
 const NUMBER_END = '(?![.,:]?\\d|%)';
 
 const WRITTEN_DATE = new RegExp(
   [
-    `(?<![\\d$]|\\d[.,])${DAY}[-/.]?${MONTH}[-/.]?(?:\\d{4}|\\d\\d)${NUMBER_END}`,
+    `${NUMBER_START}${DAY}[-/.]?${MONTH}[-/.]?(?:\\d{4}|\\d\\d)${NUMBER_END}`,
     `\\b\\d{4}[-/]${MONTH}[-/]${DAY}(?!\\d)`,
-    `(?<![\\d$]|\\d[.,])(?:${DAYS}|\\b${SPELLED_DAY}(?=\\s(?:day|of)))\\.?${SPACE}(?:day\\s)?(?:of\\s)?${MONTH}` +
+    `${NUMBER_START}(?:${DAYS}|\\b${SPELLED_DAY}(?=\\s(?:day|of)))\\.?${SPACE}(?:day\\s)?(?:of\\s)?${MONTH}` +
       `(?:\\.?,?${SPACE}${YEAR}(?!\\d)|(?!\\.? ${DAY}\\b))`,
     `${MONTH}\\.?${SPACE}${DAYS}[,.]?${SPACE}${YEAR}(?!\\d)`,
     `\\b${MONTH}\\.?[- \\n]?(?:the )?${DAY}(?:-\\d{4}|-\\d\\d)?(?![a-z])${NUMBER_END}`,

@@ -3,8 +3,8 @@ import type { PageLayout } from '../text/layout';
 
 const MAX_LOCAL_PART_LENGTH = 64;
 const MAX_DOMAIN_LENGTH = 120;
-const LOCAL_CHARACTER = /[\p{L}\p{N}._%+'-]/u;
-const LABEL = String.raw`[\p{L}\p{N}](?:[\p{L}\p{N}]|-\n?){0,62}`;
+const LOCAL_CHARACTER = /[\p{L}\p{M}\p{N}._%+'-]/u;
+const LABEL = String.raw`[\p{L}\p{N}](?:[\p{L}\p{M}\p{N}]|-\n?){0,62}`;
 const COMMON_TOP_LEVEL = '(?:com|org|net|edu|gov|COM|ORG|NET|EDU|GOV)';
 /** A wrap or OCR can put white space around the last dot, or turn it into a comma. */
 const DOMAIN = new RegExp(

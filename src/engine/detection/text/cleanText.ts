@@ -24,7 +24,7 @@ export function cleanText(source: string): CleanText {
     .replace(INVISIBLE_CHARACTER, '')
     .replace(/[\u00a0\u1680\u2000-\u200a\u202f\u205f\u3000]/g, ' ')
     .replace(/[\r\f\v\u2028\u2029]/g, '\n')
-    .replace(/[\u2010-\u2015\u2212]/g, '-')
+    .replace(/[\u2010-\u2015\u2043\u2212\ufe58\ufe63]/g, '-')
     .replace(/[\u2018\u2019\u02bc\u00b4`]/g, "'")
     .replace(/[\u201c\u201d]/g, '"')
     .replace(MISREAD_LETTER_S, 'S')
