@@ -22,11 +22,14 @@ async function captureRequest(providerId, options) {
 afterEach(() => jest.useRealTimers());
 
 describe.each(['providerA', 'providerB'])('%s', (providerId) => {
-  it('sends a pasted key without its surrounding whitespace', async () => {
-    const { headers } = await captureRequest(providerId, { apiKey: ' key\n' });
+  it.each([' key\n', '\u200e ke\u200by'])(
+    'sends only the visible characters of the pasted key %j',
+    async (apiKey) => {
+      const { headers } = await captureRequest(providerId, { apiKey });
 
-    expect(headers.Authorization).toBe('Bearer key');
-  });
+      expect(headers.Authorization).toBe('Bearer key');
+    },
+  );
 
   it.each([null, '', 'two words', 'key…'])('sends nothing with the key %j', async (apiKey) => {
     const fetch = stubFetch({});

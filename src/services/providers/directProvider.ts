@@ -36,7 +36,7 @@ export function createDirectProvider(
   { fetch, apiKey }: Dependencies,
 ): Provider {
   const api = VENDOR_APIS[providerId];
-  const key = apiKey?.trim() ?? '';
+  const key = (apiKey ?? '').replace(/\p{Cf}/gu, '').trim();
   return {
     async ask(text, question, cancelSignal) {
       if (!KEY_PATTERN.test(key)) throw new AskError('invalid-key');
