@@ -4,8 +4,8 @@ import type { TextRecord } from '../../../evaluation/scoring/textRecords';
 import { detectPage } from '../../../src/engine/detection/detectPage';
 import { createEntityModel } from '../../../src/engine/detection/entityModel';
 import { layoutPlainText } from '../../../src/engine/detection/plainText';
-import type { InferenceRuntime } from '../../../src/engine/runtime/inference';
 import { CanceledError } from '../../../src/engine/runtime/scheduling';
+import { breakModel } from '../../../test/brokenInference';
 import { detectValues } from '../../../test/detectValues';
 
 const models = { entityModel: createEntityModel(nodeInference) };
@@ -124,21 +124,7 @@ describe('the reported kinds of miss', () => {
 
 describe('failure', () => {
   it('rejects when the runtime returns zeros', async () => {
-    const inference: InferenceRuntime = {
-      ...nodeInference,
-      async loadBundledModel(assetPath) {
-        const session = await nodeInference.loadBundledModel(assetPath);
-        return {
-          release: () => session.release(),
-          async run(inputs) {
-            const outputs = await session.run(inputs);
-            outputs.privacy.data.fill(0);
-            return outputs;
-          },
-        };
-      },
-    };
-    const entityModel = createEntityModel(inference);
+    const entityModel = createEntityModel(breakModel(nodeInference, 'entity.onnx'));
     await expect(detectValues('Hello', { entityModel })).rejects.toThrow('known-answer test');
   });
 

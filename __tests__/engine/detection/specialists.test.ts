@@ -75,6 +75,17 @@ it("rejects the other specialist's model file", async () => {
   await expect(loading).rejects.toThrow('known-answer test');
 });
 
+it('shares one lexicon with the entity model', async () => {
+  const inference = { ...nodeInference, readBundledData: jest.fn(nodeInference.readBundledData) };
+  const specialist = await loadSpecialist(
+    inference,
+    'insurance',
+    'server/specialists/insurance.onnx',
+  );
+  await detectValues('Hello', { entityModel: createEntityModel(inference), specialist });
+  expect(inference.readBundledData).toHaveBeenCalledTimes(1);
+});
+
 it('only adds to general detection, whatever a specialist returns', async () => {
   const text =
     'Ann Tull, SSN 512-44-9087, of 418 Alder Street, has policy 48213.\nTull\t48213\tAnn';

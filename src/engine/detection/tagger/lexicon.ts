@@ -1,4 +1,5 @@
 import type { InferenceRuntime } from '../../runtime/inference';
+import { createLazyLoader } from '../../runtime/lazyLoader';
 
 /**
  * An entry says what word lists and word vectors know of a word. Its bytes are defined by
@@ -37,7 +38,7 @@ export function isUnlikelyName(lexicon: Lexicon, key: string, wordList: WordList
 export function parseLexicon(bytes: Uint8Array): Lexicon {
   const wordCount = bytes.length / (Uint32Array.BYTES_PER_ELEMENT + LEXICON_ENTRY_LENGTH);
   const entriesOffset = wordCount * Uint32Array.BYTES_PER_ELEMENT;
-  const hashes = new Uint32Array(new Uint8Array(bytes.subarray(0, entriesOffset)).buffer);
+  const hashes = new Uint32Array(bytes.buffer, bytes.byteOffset, wordCount);
   return (hash) => {
     let low = 0;
     let high = wordCount - 1;
@@ -51,6 +52,13 @@ export function parseLexicon(bytes: Uint8Array): Lexicon {
   };
 }
 
-export async function loadLexicon(inference: InferenceRuntime): Promise<Lexicon> {
-  return parseLexicon(await inference.readBundledData('lexicon.bin'));
+const loadersByRuntime = new WeakMap<InferenceRuntime, () => Promise<Lexicon>>();
+
+/** The entity model and the specialists of one runtime share one copy. */
+export function loadLexicon(inference: InferenceRuntime): Promise<Lexicon> {
+  const load =
+    loadersByRuntime.get(inference) ??
+    createLazyLoader(() => inference.readBundledData('lexicon.bin').then(parseLexicon));
+  loadersByRuntime.set(inference, load);
+  return load();
 }
