@@ -5,8 +5,8 @@ import type { RecognizedTaxForm } from '../../types/taxForm';
 import { getSpanBoxes } from '../recognition/spanBoxes';
 import { CanceledError } from '../runtime/scheduling';
 import { type Candidate, resolveOverlaps } from './candidate';
+import { createCandidateRanker } from './candidateRanker';
 import type { EntityModel } from './entityModel';
-import { findCandidates } from './findCandidates';
 import type { Specialist } from './specialist';
 import { analyzeTaxForm } from './taxForms/analyzeTaxForm';
 import type { FieldRegion } from './taxForms/fieldRegions';
@@ -31,10 +31,11 @@ export type PageDetection = {
   taxForm: RecognizedTaxForm | null;
 };
 
-function propagateCandidates(text: string, candidates: Candidate[]): Candidate[] {
+function propagateCandidates(layout: PageLayout, candidates: Candidate[]): Candidate[] {
+  const { text } = layout;
   const values = candidates.map((found) => ({ ...found, value: getSpanText(text, found) }));
   const repeats = createValueMatcher(values)
-    .findMatches(text)
+    .findParsedMatches(layout)
     .map(({ source: { type, subtype }, ...span }) => ({ type, subtype, ...span }));
   return resolveOverlaps(text, [...candidates, ...repeats]);
 }
@@ -78,10 +79,9 @@ export async function detectPage(
   if (signal?.aborted) throw new CanceledError();
 
   const { taxForm, regions, ...formText } = analyzeTaxForm(layout);
-  const findValues = (modelCandidates: Candidate[]) => {
-    const ranked = findCandidates(layout, modelCandidates, formText);
-    return propagateCandidates(layout.text, resolveOverlaps(layout.text, ranked));
-  };
+  const rankCandidates = createCandidateRanker(layout, formText);
+  const findValues = (modelCandidates: Candidate[]) =>
+    propagateCandidates(layout, resolveOverlaps(layout.text, rankCandidates(modelCandidates)));
   const general = findValues(entities);
   // A specialist decides types and bounds, but whatever general detection covers stays covered.
   const candidates = specialist

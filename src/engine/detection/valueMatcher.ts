@@ -3,29 +3,23 @@ import type { TextSpan } from '../../types/page';
 import { hasNameContext } from './matching/nameContext';
 import { createPatternIndex, MAX_SIMILAR_LENGTH, type PatternIndex } from './matching/patternIndex';
 import { createPatterns, type Pattern } from './matching/patterns';
-import { findAmounts } from './text/amounts';
 import { cleanText } from './text/cleanText';
 import { isCommonWord } from './text/nameWords';
+import { type ParsedText, parseText } from './text/parseText';
 import { findSpanIndex, getTextBefore } from './text/spans';
-import {
-  countDigits,
-  getShape,
-  hasDigit,
-  isCapitalized,
-  type Token,
-  tokenizeWords,
-} from './text/tokens';
+import { countDigits, hasDigit, isCapitalized, type Token } from './text/tokens';
 
 /** The matched text can differ from `source.value`: a surname alone, or a misread number. */
-export type ValueMatch = TextSpan & { source: PrivateValue };
+type ValueMatch = TextSpan & { source: PrivateValue };
 
 export type ValueMatcher = {
   /** Returns sorted matches that do not overlap. */
   findMatches(text: string): ValueMatch[];
+  /** The same for a text that is parsed already, in offsets of its clean text. */
+  findParsedMatches(parsedText: ParsedText): ValueMatch[];
 };
 
-type Search = { text: string; words: Token[]; shapes: string[]; amounts: TextSpan[] };
-/** `first` and `last` are indexes of `Search.words`. */
+/** `first` and `last` are indexes of `ParsedText.words`. */
 type WordMatch = { first: number; last: number; pattern: Pattern };
 
 /** Separators carry meaning here: 1/11/25 is not 11/1/25, May 1-3 is not May 13, 12.50 is not 1250. */
@@ -51,11 +45,11 @@ function removeDigitSeparators(text: string): string {
   );
 }
 
-function getSeparator({ text, words }: Search, index: number): string {
+function getSeparator({ text, words }: ParsedText, index: number): string {
   return text.slice(words[index - 1].charEnd, words[index].charStart);
 }
 
-function conflictsWithAmount({ words, amounts }: Search, match: WordMatch): boolean {
+function conflictsWithAmount({ words, amounts }: ParsedText, match: WordMatch): boolean {
   const { charStart } = words[match.first];
   const { charEnd } = words[match.last];
   const firstAmount = amounts[findSpanIndex(amounts, charStart)];
@@ -66,52 +60,56 @@ function conflictsWithAmount({ words, amounts }: Search, match: WordMatch): bool
   return startsInside || (lastAmount !== undefined && lastAmount.charStart < charEnd);
 }
 
-function isPlausible(search: Search, match: WordMatch): boolean {
+function isPlausible(parsedText: ParsedText, match: WordMatch): boolean {
   const { first, last, pattern } = match;
-  const words = search.words.slice(first, last + 1);
+  const words = parsedText.words.slice(first, last + 1);
   const key = words.map((word) => word.key).join('');
-  if (conflictsWithAmount(search, match)) return false;
+  if (conflictsWithAmount(parsedText, match)) return false;
   if (pattern.isNumeric) {
     // The last four digits of a card or SSN do not make that year private.
     const isAmbiguous = pattern.source.type !== 'other' && YEAR_OR_FORM_NUMBER.test(key);
     if (!isAmbiguous) return hasDigit(key);
     return /(?:[*•#x]|\.\.|ending(?: in)?|card|account)[-: ]{0,2}$/i.test(
-      getTextBefore(search.text, words[0], 12),
+      getTextBefore(parsedText.text, words[0], 12),
     );
   }
 
   const isOrdinary = words.every((word) => word.key.length <= 2 || isCommonWord(word.key));
   if (!isOrdinary) return key === pattern.key || (key.length > 3 && /[a-z]/.test(key));
   if (key !== pattern.key) return false;
-  if (words.length > pattern.wordCount) return /^-\n$/.test(getSeparator(search, last));
+  if (words.length > pattern.wordCount) return /^-\n$/.test(getSeparator(parsedText, last));
   if (pattern.source.type === 'other' && !pattern.source.subtype) return true;
   if (words.length === 1 && pattern.source.type !== 'other') {
-    return hasNameContext(search.text, search.words, first);
+    return hasNameContext(parsedText.text, parsedText.words, first);
   }
   return isCapitalized(words[0].text) || !pattern.isCapitalized;
 }
 
-function findExactMatch(search: Search, index: PatternIndex, first: number): WordMatch | undefined {
+function findExactMatch(
+  parsedText: ParsedText,
+  index: PatternIndex,
+  first: number,
+): WordMatch | undefined {
   let longest: WordMatch | undefined;
   let shape = '';
-  for (let last = first; last < search.words.length; last++) {
+  for (let last = first; last < parsedText.words.length; last++) {
     const checkedLength = shape.length;
-    shape += search.shapes[last];
+    shape += parsedText.words[last].shape;
     if (!index.mayContinue(shape, checkedLength)) break;
     for (const pattern of index.findExact(shape)) {
       const match = { first, last, pattern };
-      if (longest?.last !== last && isPlausible(search, match)) longest = match;
+      if (longest?.last !== last && isPlausible(parsedText, match)) longest = match;
     }
   }
   return longest;
 }
 
 function findSimilarMatch(
-  search: Search,
+  parsedText: ParsedText,
   index: PatternIndex,
   first: number,
 ): WordMatch | undefined {
-  const { words, shapes } = search;
+  const { words } = parsedText;
   const isNumeric = hasDigit(words[first].key);
   if (!isNumeric && (!isCapitalized(words[first].text) || isCommonWord(words[first].key))) return;
   const continuesNumber = (wordIndex: number) =>
@@ -120,38 +118,41 @@ function findSimilarMatch(
     hasDigit(words[wordIndex - 1].key) &&
     hasDigit(words[wordIndex].key) &&
     words[wordIndex].charStart - words[wordIndex - 1].charEnd <= MAX_SEPARATOR_LENGTH &&
-    !/[\t\n,:]/.test(getSeparator(search, wordIndex));
+    !/[\t\n,:]/.test(getSeparator(parsedText, wordIndex));
   if (continuesNumber(first)) return;
 
   let last = first;
-  let shape = shapes[first];
-  while (shape.length <= MAX_SIMILAR_LENGTH && continuesNumber(last + 1)) shape += shapes[++last];
+  let shape = words[first].shape;
+  while (shape.length <= MAX_SIMILAR_LENGTH && continuesNumber(last + 1))
+    shape += words[++last].shape;
   return index
     .findSimilar(shape)
     .map((pattern) => ({ first, last, pattern }))
-    .find((match) => isPlausible(search, match));
+    .find((match) => isPlausible(parsedText, match));
 }
 
 /** Whether the word at `wordIndex` belongs to the name that is matched beside it. */
-function isNameWord(search: Search, match: WordMatch, wordIndex: number): boolean {
-  const word: Token | undefined = search.words[wordIndex];
+function isNameWord(parsedText: ParsedText, match: WordMatch, wordIndex: number): boolean {
+  const word: Token | undefined = parsedText.words[wordIndex];
   if (!word || !isCapitalized(word.text)) return false;
   const separatorIndex = wordIndex < match.first ? wordIndex + 1 : wordIndex;
-  const followsInitial = search.words[separatorIndex - 1].key.length === 1;
+  const followsInitial = parsedText.words[separatorIndex - 1].key.length === 1;
   const allowed = followsInitial ? /^(?:\.? ?|')$/ : /^(?:,? |[-',])$/;
-  if (!allowed.test(getSeparator(search, separatorIndex))) return false;
+  if (!allowed.test(getSeparator(parsedText, separatorIndex))) return false;
   return match.pattern.sourceKeys.has(word.key);
 }
 
-function findWordMatches(search: Search, index: PatternIndex): WordMatch[] {
+function findWordMatches(parsedText: ParsedText, index: PatternIndex): WordMatch[] {
   const matches: WordMatch[] = [];
   let firstFree = 0;
-  for (let first = 0; first < search.words.length; first = Math.max(first + 1, firstFree)) {
-    const match = findExactMatch(search, index, first) ?? findSimilarMatch(search, index, first);
+  for (let first = 0; first < parsedText.words.length; first = Math.max(first + 1, firstFree)) {
+    const match =
+      findExactMatch(parsedText, index, first) ?? findSimilarMatch(parsedText, index, first);
     if (!match) continue;
     if (match.pattern.isNamePart) {
-      while (match.first > firstFree && isNameWord(search, match, match.first - 1)) match.first--;
-      while (isNameWord(search, match, match.last + 1)) match.last++;
+      while (match.first > firstFree && isNameWord(parsedText, match, match.first - 1))
+        match.first--;
+      while (isNameWord(parsedText, match, match.last + 1)) match.last++;
     }
     matches.push(match);
     firstFree = match.last + 1;
@@ -159,22 +160,31 @@ function findWordMatches(search: Search, index: PatternIndex): WordMatch[] {
   return matches;
 }
 
+function selectDistinctValues(values: PrivateValue[]): PrivateValue[] {
+  const getKey = ({ type, subtype, value }: PrivateValue) => `${type}:${subtype}:${value}`;
+  return [...new Map(values.map((value) => [getKey(value), value])).values()];
+}
+
 /** Finds other occurrences of `values`, in time that is linear in the text. */
 export function createValueMatcher(values: PrivateValue[]): ValueMatcher {
-  const patterns = values.flatMap(createPatterns);
+  const patterns = selectDistinctValues(values).flatMap(createPatterns);
   // Where a text equals both a whole value and a part of another, the whole value is the source.
   patterns.sort((first, second) => Number(first.isNamePart) - Number(second.isNamePart));
   const index = createPatternIndex(patterns);
+  const findParsedMatches = (parsedText: ParsedText): ValueMatch[] =>
+    findWordMatches(parsedText, index).map(({ first, last, pattern }) => ({
+      charStart: parsedText.words[first].charStart,
+      charEnd: parsedText.words[last].charEnd,
+      source: pattern.source,
+    }));
   return {
-    findMatches(sourceText) {
+    findParsedMatches,
+    findMatches(text) {
       if (patterns.length === 0) return [];
-      const { text, toSourceSpan } = cleanText(sourceText);
-      const words = tokenizeWords(text);
-      const shapes = words.map((word) => getShape(word.key));
-      const search = { text, words, shapes, amounts: findAmounts(text) };
-      return findWordMatches(search, index).map(({ first, last, pattern }) => ({
-        ...toSourceSpan({ charStart: words[first].charStart, charEnd: words[last].charEnd }),
-        source: pattern.source,
+      const parsedText = parseText(text);
+      return findParsedMatches(parsedText).map((match) => ({
+        ...match,
+        ...parsedText.toSourceSpan(match),
       }));
     },
   };

@@ -1,15 +1,7 @@
 import type { PrivateValue } from '../../../types/detection';
-import { findAmounts } from '../text/amounts';
-import { cleanText } from '../text/cleanText';
 import { LEGAL_FORMS, NAME_PARTICLES, NAME_SUFFIXES, NAME_TITLES } from '../text/nameWords';
-import {
-  countDigits,
-  getShape,
-  hasDigit,
-  isCapitalized,
-  type Token,
-  tokenizeWords,
-} from '../text/tokens';
+import { parseText } from '../text/parseText';
+import { countDigits, hasDigit, isCapitalized, type Token } from '../text/tokens';
 
 /** A value, or a part that identifies it alone, such as a surname. */
 export type Pattern = {
@@ -51,17 +43,16 @@ function getParts(source: PrivateValue, text: string, words: Token[]): Token[][]
     return [words.slice(0, -1)];
   }
   if (source.type === 'address') {
-    const street = tokenizeWords(text.split(/[,\n#]|\b(?:apt|suite|ste|unit)\b/i)[0]);
+    const streetEnd = text.search(/[,\n#]|\b(?:apt|suite|ste|unit)\b|$/i);
+    const street = words.filter(({ charEnd }) => charEnd <= streetEnd);
     if (street.length >= 3 && hasDigit(street[0].key)) return [street];
   }
   return [];
 }
 
 export function createPatterns(source: PrivateValue): Pattern[] {
-  const { text } = cleanText(source.value);
-  const valueWords = tokenizeWords(text);
+  const { text, words: valueWords, amounts } = parseText(source.value);
   const sourceKeys = new Set(valueWords.map(({ key }) => key));
-  const containsAmount = findAmounts(text).length > 0;
   return [valueWords, ...getParts(source, text, valueWords)].flatMap((words) => {
     const key = words.map((word) => word.key).join('');
     const isNumeric = countDigits(key) >= key.length / 2;
@@ -70,12 +61,12 @@ export function createPatterns(source: PrivateValue): Pattern[] {
       source,
       sourceKeys,
       key,
-      shape: words.map((word) => getShape(word.key)).join(''),
+      shape: words.map((word) => word.shape).join(''),
       wordCount: words.length,
       isNumeric,
       isCapitalized: isCapitalized(words[0].text),
       isNamePart: words !== valueWords && isPersonName(source),
-      containsAmount,
+      containsAmount: amounts.length > 0,
     };
   });
 }

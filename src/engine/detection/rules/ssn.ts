@@ -24,11 +24,11 @@ function hasIssuableNumbers(digits: string): boolean {
 
 /** Finds SSNs and ITINs that are grouped 3-2-4, whole or masked. */
 export function detectSsns({ text }: PageLayout): Candidate[] {
-  const countValueDigits = (candidate: Candidate) => countDigits(getSpanText(text, candidate));
-  return [
-    ...matchCandidates(text, GROUPED_SSN, { type: 'ssn' }).filter((c) => countValueDigits(c) >= 5),
-    ...matchCandidates(text, MASKED_SSN, { type: 'ssn' }).filter((c) => countValueDigits(c) >= 2),
-  ];
+  const findSsns = (pattern: RegExp, minDigitCount: number) =>
+    matchCandidates(text, pattern, { type: 'ssn' }).filter(
+      (ssn) => countDigits(getSpanText(text, ssn)) >= minDigitCount,
+    );
+  return [...findSsns(GROUPED_SSN, 5), ...findSsns(MASKED_SSN, 2)];
 }
 
 /** Finds runs of nine digits that could have been issued as an SSN or ITIN. */

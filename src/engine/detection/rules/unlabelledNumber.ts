@@ -79,7 +79,7 @@ export function detectUnlabelledNumbers({ text }: PageLayout, runs: LabelledRun[
     return kind && { ...kind, charStart, charEnd };
   };
   const candidates = runs.flatMap((run) => {
-    // A public label vouches only for the number that follows it directly.
+    // A public label applies only to the number that follows it directly.
     const isPublic = fitsPublicLabel(getSpanText(text, run.groups[0]), run.label);
     const whole = isPublic || run.groups.length === 1 ? undefined : toCandidate(run);
     return whole ?? run.groups.slice(isPublic ? 1 : 0).flatMap((group) => toCandidate(group) ?? []);

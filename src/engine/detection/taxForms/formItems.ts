@@ -63,8 +63,11 @@ function findLabels(
     ),
     ...boxes.flatMap((box) => search(box.label).map((span) => ({ ...span, boxes: [box] }))),
   ];
+  found.sort(
+    (first, second) => first.charStart - second.charStart || second.charEnd - first.charEnd,
+  );
   const labels: Label[] = [];
-  for (const label of found.sort((a, b) => a.charStart - b.charStart || b.charEnd - a.charEnd)) {
+  for (const label of found) {
     const previous = labels.at(-1);
     if (!previous || previous.charEnd <= label.charStart) labels.push(label);
     else if (previous.charStart === label.charStart) previous.boxes.push(...label.boxes);
@@ -146,7 +149,9 @@ export function findFormItems(
   const itemsByLine = new Map<number, FormItem[]>();
   for (const item of all) {
     const line = Math.floor(getMiddle(item.box));
-    if (!itemsByLine.get(line)?.push(item)) itemsByLine.set(line, [item]);
+    const lineItems = itemsByLine.get(line) ?? [];
+    lineItems.push(item);
+    itemsByLine.set(line, lineItems);
   }
   return {
     all,

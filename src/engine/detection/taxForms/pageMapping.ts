@@ -2,48 +2,57 @@ import type { Box } from '../../../types/geometry';
 import type { PageText, Word } from '../../../types/page';
 import { clampValue, createBoxFromCorners } from '../../redaction/boxGeometry';
 
-/** Words farther than this from the region, in line heights, have little say in its mapping. */
+/** Words farther than this from the region, in line heights, have little weight in its mapping. */
 const NEIGHBORHOOD_RADIUS = 12;
 
-function getCenter({ x, y, w, h }: Box) {
-  return { x: x + w / 2, y: y + h / 2 };
+/** The weighted sums of a coordinate, and of its products with the layout's x and y. */
+type Moments = { sum: number; withX: number; withY: number };
+
+/** Sums over the centers of `words`. The layout's x and y run from the center of `region`. */
+function sumMoments(words: Word[], region: Box) {
+  const [centerX, centerY] = [region.x + region.w / 2, region.y + region.h / 2];
+  let [totalWeight, sumX, sumY, sumXX, sumXY, sumYY] = [0, 0, 0, 0, 0, 0];
+  const pageX: Moments = { sum: 0, withX: 0, withY: 0 };
+  const pageY: Moments = { sum: 0, withX: 0, withY: 0 };
+  for (const { layoutBox, box } of words) {
+    const x = layoutBox.x + layoutBox.w / 2 - centerX;
+    const y = layoutBox.y + layoutBox.h / 2 - centerY;
+    const squaredDistance = (x * x + y * y) / (NEIGHBORHOOD_RADIUS * NEIGHBORHOOD_RADIUS);
+    const weight = 1 / (1 + squaredDistance * squaredDistance);
+    const weightedPageX = weight * (box.x + box.w / 2);
+    const weightedPageY = weight * (box.y + box.h / 2);
+    totalWeight += weight;
+    sumX += weight * x;
+    sumY += weight * y;
+    sumXX += weight * x * x;
+    sumXY += weight * x * y;
+    sumYY += weight * y * y;
+    pageX.sum += weightedPageX;
+    pageX.withX += weightedPageX * x;
+    pageX.withY += weightedPageX * y;
+    pageY.sum += weightedPageY;
+    pageY.withX += weightedPageY * x;
+    pageY.withY += weightedPageY * y;
+  }
+  return { totalWeight, sumX, sumY, sumXX, sumXY, sumYY, pageX, pageY };
 }
 
 /**
  * Converts `region` from layout units to page fractions, with the affine map that fits the nearby
- * words best. That accounts for rotation, skew and a photo's perspective.
+ * words best by weighted least squares. That accounts for rotation, skew and a photo's perspective.
  */
 export function mapToPage({ words }: PageText, region: Box): Box {
-  const origin = getCenter(region);
-  const toSample = ({ layoutBox, box }: Word) => {
-    const from = getCenter(layoutBox);
-    const distance = Math.hypot(from.x - origin.x, from.y - origin.y);
-    return { from, to: getCenter(box), weight: 1 / (1 + (distance / NEIGHBORHOOD_RADIUS) ** 4) };
+  const { totalWeight, sumX, sumY, sumXX, sumXY, sumYY, pageX, pageY } = sumMoments(words, region);
+  const [meanX, meanY] = [sumX / totalWeight, sumY / totalWeight];
+  const [xx, xy, yy] = [sumXX - sumX * meanX, sumXY - sumX * meanY, sumYY - sumY * meanY];
+  const mapEdges = ({ sum, withX, withY }: Moments): number[] => {
+    const [centeredWithX, centeredWithY] = [withX - sum * meanX, withY - sum * meanY];
+    const slopeX = (centeredWithX * yy - centeredWithY * xy) / (xx * yy - xy * xy);
+    const slopeY = (centeredWithY * xx - centeredWithX * xy) / (xx * yy - xy * xy);
+    const center = sum / totalWeight - slopeX * meanX - slopeY * meanY;
+    const halfSize = (Math.abs(slopeX) * region.w + Math.abs(slopeY) * region.h) / 2;
+    return [clampValue(center - halfSize, 0, 1), clampValue(center + halfSize, 0, 1)];
   };
-  const samples = words.map(toSample);
-  const totalWeight = samples.reduce((sum, { weight }) => sum + weight, 0);
-  const average = (getValue: (sample: ReturnType<typeof toSample>) => number) =>
-    samples.reduce((sum, sample) => sum + sample.weight * getValue(sample), 0) / totalWeight;
-
-  const [meanX, meanY] = [average(({ from }) => from.x), average(({ from }) => from.y)];
-  const xx = average(({ from }) => (from.x - meanX) ** 2);
-  const yy = average(({ from }) => (from.y - meanY) ** 2);
-  const xy = average(({ from }) => (from.x - meanX) * (from.y - meanY));
-  const mapCorners = (axis: 'x' | 'y') => {
-    const mean = average(({ to }) => to[axis]);
-    const withX = average(({ from, to }) => (from.x - meanX) * to[axis]);
-    const withY = average(({ from, to }) => (from.y - meanY) * to[axis]);
-    const slopeX = (withX * yy - withY * xy) / (xx * yy - xy * xy);
-    const slopeY = (withY * xx - withX * xy) / (xx * yy - xy * xy);
-    return [region.x, region.x + region.w].flatMap((x) =>
-      [region.y, region.y + region.h].map((y) =>
-        clampValue(mean + slopeX * (x - meanX) + slopeY * (y - meanY), 0, 1),
-      ),
-    );
-  };
-  const [xs, ys] = [mapCorners('x'), mapCorners('y')];
-  return createBoxFromCorners(
-    { x: Math.min(...xs), y: Math.min(...ys) },
-    { x: Math.max(...xs), y: Math.max(...ys) },
-  );
+  const [[left, right], [top, bottom]] = [mapEdges(pageX), mapEdges(pageY)];
+  return createBoxFromCorners({ x: left, y: top }, { x: right, y: bottom });
 }

@@ -10,10 +10,19 @@ export type PhraseSearch = (phrase: string) => TextSpan[];
 /** A phrase may have one misread character for each this many characters. */
 const CHARACTERS_PER_ERROR = 11;
 
+/** The phrases come from the form definitions, so every page searches for the same ones. */
+const shapesByPhrase = new Map<string, string>();
+
+function getPhraseShape(phrase: string): string {
+  const shape =
+    shapesByPhrase.get(phrase) ?? getShape(phrase.toLowerCase()).replace(/[^a-z\d]+/g, '');
+  shapesByPhrase.set(phrase, shape);
+  return shape;
+}
+
 /** Searches without regard to case, spaces, punctuation and a few misread characters. */
-export function createPhraseSearch({ tokens }: PageLayout): PhraseSearch {
-  const words = tokens.filter((token) => token.isAlphanumeric);
-  const shapes = words.map((word) => getShape(word.key));
+export function createPhraseSearch({ words }: PageLayout): PhraseSearch {
+  const shapes = words.map((word) => word.shape);
   const compactText = shapes.join('');
   let offset = 0;
   const compactSpans = shapes.map(({ length }) => ({
@@ -32,18 +41,14 @@ export function createPhraseSearch({ tokens }: PageLayout): PhraseSearch {
       for (; index >= 0; index = compactText.indexOf(part, index + partLength)) {
         const start = index - partStart;
         const found = compactText.slice(start, start + shape.length);
-        if (distance(found, shape) <= maxErrorCount) starts.add(start);
+        if (found === shape || distance(found, shape) <= maxErrorCount) starts.add(start);
       }
     }
     return starts;
   }
 
   function findPhrase(phrase: string): TextSpan[] {
-    const shape = phrase
-      .toLowerCase()
-      .split(/[^a-z\d]+/)
-      .map(getShape)
-      .join('');
+    const shape = getPhraseShape(phrase);
     const slack = shape.length < CHARACTERS_PER_ERROR ? 0 : 1;
     return [...findStarts(shape)].flatMap((start) => {
       const end = start + shape.length;

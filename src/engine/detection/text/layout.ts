@@ -1,9 +1,8 @@
 import type { Box } from '../../../types/geometry';
 import type { PageText, TextSpan } from '../../../types/page';
-import { findAmounts } from './amounts';
-import { type CleanText, cleanText } from './cleanText';
+import { type ParsedText, parseText } from './parseText';
 import { findSpanIndex } from './spans';
-import { Gap, type Token, tokenizeText } from './tokens';
+import { Gap, type Token } from './tokens';
 
 /** A run of words on one line with no wide gap: a table cell, a form label or a line of prose. */
 export type Cell = TextSpan & {
@@ -21,13 +20,11 @@ export type Cell = TextSpan & {
   startsParagraph?: boolean;
 };
 
-/** What detectors see of a page. Offsets refer to the clean `text`. */
-export type PageLayout = CleanText & {
-  tokens: Token[];
+/** What detectors see of a page. */
+export type PageLayout = ParsedText & {
   cells: Cell[];
   /** Parallel to `tokens`. */
   cellOfToken: Cell[];
-  amounts: TextSpan[];
   /** Returns the bounds of the words that `span` touches. They must be on one line. */
   getLayoutBox(span: TextSpan): Box;
 };
@@ -137,13 +134,13 @@ export function startsParagraph({ cellOfToken }: PageLayout, tokenIndex: number)
 }
 
 export function analyzeLayout(page: PageText): PageLayout {
-  const clean = cleanText(page.text);
-  const tokens = tokenizeText(clean.text);
-  const getLayoutBox = (span: TextSpan) => getWordBounds(page, clean.toSourceSpan(span));
+  const parsedText = parseText(page.text);
+  const { tokens, toSourceSpan } = parsedText;
+  const getLayoutBox = (span: TextSpan) => getWordBounds(page, toSourceSpan(span));
   const cells = splitCells(tokens, getLayoutBox);
   linkColumns(cells);
   markParagraphs(cells);
   const cellOfToken = new Array<Cell>(tokens.length);
   for (const cell of cells) cellOfToken.fill(cell, cell.tokenStart, cell.tokenEnd);
-  return { ...clean, tokens, cells, cellOfToken, amounts: findAmounts(clean.text), getLayoutBox };
+  return { ...parsedText, cells, cellOfToken, getLayoutBox };
 }

@@ -9,6 +9,8 @@ export type Token = TextSpan & {
   text: string;
   /** `text` in lower case, without accents. */
   key: string;
+  /** `key` with the characters that OCR confuses spelled alike. */
+  shape: string;
   isAlphanumeric: boolean;
   gap: Gap;
 };
@@ -42,25 +44,29 @@ function classifyGap(whitespace: string): Gap {
 /** `text` must come from `cleanText`. */
 export function tokenizeText(text: string): Token[] {
   const tokens: Token[] = [];
+  const earlierTokensByText = new Map<string, Token>();
   let previousEnd = 0;
   for (let match = TOKEN.exec(text); match; match = TOKEN.exec(text)) {
     const charStart = match.index;
     const gap = tokens.length === 0 ? Gap.Line : classifyGap(text.slice(previousEnd, charStart));
     previousEnd = TOKEN.lastIndex;
-    tokens.push({
+    const earlier = earlierTokensByText.get(match[0]);
+    const key = earlier?.key ?? foldText(match[0]);
+    const shape = earlier?.shape ?? getShape(key);
+    const isAlphanumeric = match[1] !== undefined;
+    const token = {
       charStart,
       charEnd: previousEnd,
       text: match[0],
-      key: foldText(match[0]),
-      isAlphanumeric: match[1] !== undefined,
+      key,
+      shape,
+      isAlphanumeric,
       gap,
-    });
+    };
+    tokens.push(token);
+    if (!earlier) earlierTokensByText.set(token.text, token);
   }
   return tokens;
-}
-
-export function tokenizeWords(text: string): Token[] {
-  return tokenizeText(text).filter((token) => token.isAlphanumeric);
 }
 
 export function isCapitalized(text: string): boolean {

@@ -17,7 +17,7 @@ import type { PageLayout } from './text/layout';
 import { findNumberRuns } from './text/numberRuns';
 import { findSpanIndex } from './text/spans';
 
-/** "Account 002 799 6742" has a phone number's shape, but its label knows better. */
+/** "Account 002 799 6742" has a phone number's shape, but its label decides the type. */
 function applyLabel(layout: PageLayout, findLabel: LabelFinder, candidate: Candidate): Candidate {
   const kind = findLabel(findSpanIndex(layout.tokens, candidate.charStart))?.kind;
   if (!kind || (kind.type === 'other' && !kind.subtype)) return candidate;
@@ -45,15 +45,14 @@ function alignWithRules(candidate: Candidate, ruleCandidates: Candidate[]): Cand
   return isSpecific || changesCategory ? outer : { ...candidate, charStart, charEnd };
 }
 
-/**
- * Runs the rules and ranks their candidates with the models'. Where two overlap, the earlier one
- * decides the type.
- */
-export function findCandidates(
+/** Merges the models' candidates with the rules'. Where two overlap, the earlier one decides the type. */
+type CandidateRanker = (modelCandidates: Candidate[]) => Candidate[];
+
+/** Runs the rules on `layout`. */
+export function createCandidateRanker(
   layout: PageLayout,
-  modelCandidates: Candidate[],
   { fieldValues, isPrinted }: Pick<TaxFormAnalysis, 'fieldValues' | 'isPrinted'>,
-): Candidate[] {
+): CandidateRanker {
   const { text } = layout;
   const findLabel = createLabelFinder(layout);
   const shaped = resolveOverlaps(text, [
@@ -73,26 +72,28 @@ export function findCandidates(
   const labelled = detectLabelledNumbers(layout, runs);
   const unlabelled = detectUnlabelledNumbers(layout, runs);
   const ruleCandidates = resolveOverlaps(text, [...shaped, ...labelled, ...unlabelled]);
+  const ruleAddresses = detectAddresses(layout);
+  const bareSsns = detectBareSsns(layout);
+  const adjacentGroups = detectAdjacentGroups(layout, runs, ruleCandidates);
 
-  const modelled = modelCandidates
-    .filter((candidate) => !isPrinted(candidate))
-    .map((candidate) => alignWithRules(candidate, ruleCandidates));
-  const addresses = [
-    ...modelled.filter(({ type }) => type === 'address'),
-    ...detectAddresses(layout),
-  ];
-  const names = modelled.filter((candidate) => candidate.type === 'name');
-  return [
-    ...fieldValues.filter(({ type, subtype }) => type === 'ssn' || subtype === 'tax_id'),
-    ...shaped.filter(({ type }) => type === 'ssn' || type === 'email'),
-    ...modelled.filter(({ type }) => type !== 'name' && type !== 'address'),
-    ...shaped,
-    ...joinCandidates(text, addresses, /^(?:[.,]{0,2} ?|,?\n)$/),
-    ...labelled,
-    ...detectBareSsns(layout),
-    ...unlabelled,
-    ...detectAdjacentGroups(layout, runs, ruleCandidates),
-    ...joinCandidates(text, names),
-    ...fieldValues,
-  ];
+  return (modelCandidates) => {
+    const modelled = modelCandidates
+      .filter((candidate) => !isPrinted(candidate))
+      .map((candidate) => alignWithRules(candidate, ruleCandidates));
+    const addresses = [...modelled.filter(({ type }) => type === 'address'), ...ruleAddresses];
+    const names = modelled.filter((candidate) => candidate.type === 'name');
+    return [
+      ...fieldValues.filter(({ type, subtype }) => type === 'ssn' || subtype === 'tax_id'),
+      ...shaped.filter(({ type }) => type === 'ssn' || type === 'email'),
+      ...modelled.filter(({ type }) => type !== 'name' && type !== 'address'),
+      ...shaped,
+      ...joinCandidates(text, addresses, /^(?:[.,]{0,2} ?|,?\n)$/),
+      ...labelled,
+      ...bareSsns,
+      ...unlabelled,
+      ...adjacentGroups,
+      ...joinCandidates(text, names),
+      ...fieldValues,
+    ];
+  };
 }
