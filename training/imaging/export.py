@@ -11,6 +11,7 @@ from imaging import page_photos
 from imaging.face_graph import FaceGraph, load_weight_file
 from imaging.graphics_segmenter import CELL_SIZE, GraphicsSegmenter
 from imaging.page_finder import PageFinder
+from imaging.page_graphs import DocumentFilterGraph, RectifierGraph
 from imaging.scanner_graphs import (
     PAPER_GRID_SIZE,
     EdgeFitGraph,
@@ -66,7 +67,7 @@ def create_pixels(size: int) -> Tensor:
     return torch.zeros(size, size, 4, dtype=torch.uint8)
 
 
-def export_weight_free_graphs(directory: Path) -> None:
+def export_measuring_graphs(directory: Path) -> None:
     pixels = create_pixels(128), [0, 1]
     paper_inputs = {"pixels": (create_pixels(4 * PAPER_GRID_SIZE), list[int]())}
     edge_inputs = {"pixels": pixels, "sides": (torch.rand(4, 3, 2), [])}
@@ -77,6 +78,28 @@ def export_weight_free_graphs(directory: Path) -> None:
     export_graph(FaceGraph(), face_inputs, ["faces"], directory / "face-detector.onnx")
 
 
+def export_page_graphs(directory: Path) -> None:
+    pixels = create_pixels(128), [0, 1]
+    strip = {"rows": (torch.linspace(0, 1, 128), [0]), "columns": (torch.linspace(0, 1, 128), [0])}
+    export_graph(
+        RectifierGraph(),
+        {
+            "photo": pixels,
+            "homography": (torch.eye(3), []),
+            "background": (torch.ones(1), []),
+            **strip,
+        },
+        ["rectified"],
+        directory / "rectifier.onnx",
+    )
+    export_graph(
+        DocumentFilterGraph(),
+        {"pixels": pixels, "paper": (torch.ones(8, 8, 4), [0, 1]), **strip},
+        ["filtered"],
+        directory / "document-filter.onnx",
+    )
+
+
 def main() -> None:
     parser = argparse.ArgumentParser(description=__doc__)
     parser.add_argument("--page-finder", type=Path)
@@ -84,7 +107,8 @@ def main() -> None:
     parser.add_argument("--output-directory", type=Path, default=REPOSITORY_ROOT / "assets/models")
     arguments = parser.parse_args()
     directory = arguments.output_directory
-    export_weight_free_graphs(directory)
+    export_measuring_graphs(directory)
+    export_page_graphs(directory)
     if arguments.page_finder:
         export_graph(
             PageFinderGraph(arguments.page_finder),

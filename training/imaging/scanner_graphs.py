@@ -1,4 +1,4 @@
-"""The scanner's weight-free graphs. Each takes RGBA bytes of shape [height, width, 4]."""
+"""The weight-free graphs that measure a photo, given as RGBA bytes of shape [height, width, 4]."""
 
 import torch
 from torch import Tensor, nn
@@ -45,7 +45,7 @@ def fill_holes(brightness: Tensor) -> Tensor:
 
 class PaperColorGraph(nn.Module):
     def forward(self, pixels: Tensor) -> Tensor:
-        """Return, as RGBA bytes, the negative of the blank page in the same light.
+        """Return the blank page in the same light, as RGBA levels above 0 and up to 1.
 
         A shadow enters from the page's border. Text, stamps and pictures lie inside the margins.
         """
@@ -63,8 +63,8 @@ class PaperColorGraph(nn.Module):
         is_paper = ((deviation < MAX_TINT_DEVIATION) & (brightness >= level)).float()
         tint_sum = smooth_image(tint * is_paper, 7) + page_tint * 0.01
         paper = level * tint_sum / (smooth_image(is_paper, 7) + 0.01)
-        negative = torch.cat([1 - paper * WHITE_POINT, torch.ones_like(level)], 1)
-        return (negative[0].permute(1, 2, 0) * 255 + 0.5).clamp(0, 255).to(torch.uint8)
+        planes = torch.cat([(paper * WHITE_POINT).clamp(min=1 / 255), torch.ones_like(level)], 1)
+        return planes[0].permute(1, 2, 0)
 
 
 class EdgeFitGraph(nn.Module):

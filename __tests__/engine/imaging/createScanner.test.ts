@@ -42,6 +42,10 @@ async function readColor(page, x, y) {
   return { red, green, blue };
 }
 
+function createBrokenScanner(assetPath) {
+  return createScanner({ ...engine, inference: breakModel(engine.inference, assetPath) });
+}
+
 describe('inspectPhoto', () => {
   test('the corners start at the top left and run clockwise', async () => {
     const { corners } = await engine.scanner.inspectPhoto(await drawPhoto());
@@ -94,11 +98,8 @@ describe('inspectPhoto', () => {
   test.each(['page-finder.onnx', 'edge-fit.onnx', 'sharpness.onnx'])(
     'a broken %s is reported',
     async (assetPath) => {
-      const scanner = createScanner({
-        ...engine,
-        inference: breakModel(engine.inference, assetPath),
-      });
-      await expect(scanner.inspectPhoto(await drawPhoto())).rejects.toThrow(`${assetPath} failed`);
+      const inspection = createBrokenScanner(assetPath).inspectPhoto(await drawPhoto());
+      await expect(inspection).rejects.toThrow(`${assetPath} failed`);
     },
   );
 });
@@ -122,10 +123,28 @@ describe('renderPage', () => {
     expect(red - green).toBeGreaterThan(150);
   });
 
-  test('a quarter turn moves the top left to the top right', async () => {
-    const { red, green } = await readColor(await renderPage({ rotation: 90 }), 0.86, 0.17);
+  test.each([
+    [90, 'top right', 0.86, 0.17],
+    [180, 'bottom right', 0.83, 0.86],
+    [270, 'bottom left', 0.14, 0.83],
+  ])('a rotation by %i degrees moves the top left to the %s', async (rotation, _, x, y) => {
+    const { red, green } = await readColor(await renderPage({ rotation }), x, y);
     expect(red - green).toBeGreaterThan(150);
   });
+
+  test('a quarter turn swaps the width and the height', async () => {
+    const { width, height } = await renderPage({});
+    expect(await renderPage({ rotation: 90 })).toMatchObject({ width: height, height: width });
+  });
+
+  test.each(['photo', 'document'])(
+    'the %s filter leaves white what is out of frame',
+    async (filter) => {
+      const corners = [{ x: -0.2, y: 0.15 }, ...PAGE.slice(1)];
+      const page = await renderPage({ corners, filter });
+      expect(await readColor(page, 0.02, 0.02)).toEqual({ red: 255, green: 255, blue: 255 });
+    },
+  );
 
   test('maxSide bounds the longer side', async () => {
     const { width, height } = await renderPage({}, 200);
@@ -136,4 +155,13 @@ describe('renderPage', () => {
     const corners = [PAGE[1], PAGE[0], PAGE[2], PAGE[3]];
     await expect(renderPage({ corners })).rejects.toThrow(RangeError);
   });
+
+  test.each(['rectifier.onnx', 'paper-color.onnx', 'document-filter.onnx'])(
+    'a broken %s is reported',
+    async (assetPath) => {
+      const adjustments = { corners: PAGE, filter: 'document', rotation: 0 } as const;
+      const page = createBrokenScanner(assetPath).renderPage(await drawPhoto(), adjustments);
+      await expect(page).rejects.toThrow(`${assetPath} failed`);
+    },
+  );
 });

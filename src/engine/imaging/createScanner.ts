@@ -4,7 +4,8 @@ import type { ImagingRuntime } from './imagingRuntime';
 import { withDecodedImage } from './jpegRendering';
 import { createPageFinder } from './pageFinder';
 import { createPageRenderer } from './pageRenderer';
-import { getImageSize, limitSize, resizeImage } from './resampling';
+import { createRectifier } from './rectifier';
+import { getImageSize, limitSize, readPixelTensor, resizeImage } from './resampling';
 import { FULL_FRAME, type Scanner } from './scanner';
 import { createSharpnessMeter } from './sharpness';
 
@@ -15,7 +16,8 @@ const MIN_SHARPNESS = 0.3;
 export function createScanner(runtime: ImagingRuntime): Scanner {
   const { skia } = runtime;
   const findPage = createPageFinder(runtime);
-  const measureSharpness = createSharpnessMeter(runtime);
+  const rectifyStrip = createRectifier(runtime);
+  const measureSharpness = createSharpnessMeter(runtime, rectifyStrip);
   return {
     inspectPhoto: (file) =>
       withDisposalScope(async (track) => {
@@ -26,9 +28,9 @@ export function createScanner(runtime: ImagingRuntime): Scanner {
         });
         await yieldToEventLoop();
         const corners = await findPage(photo);
-        const sharpness = await measureSharpness(photo, corners ?? FULL_FRAME);
+        const sharpness = await measureSharpness(readPixelTensor(photo), corners ?? FULL_FRAME);
         return { size, corners, isBlurred: sharpness < MIN_SHARPNESS };
       }),
-    renderPage: createPageRenderer(runtime),
+    renderPage: createPageRenderer(runtime, rectifyStrip),
   };
 }

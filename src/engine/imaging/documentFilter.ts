@@ -1,27 +1,22 @@
-import type { BlendMode, SkCanvas, SkImage } from '@shopify/react-native-skia';
-import type { Size } from '../../types/geometry';
-import type { SkiaApi } from '../runtime/skia';
-import { LINEAR_FILTER, NO_MIPMAP } from './resampling';
+import type { InferenceRuntime, Tensor } from '../runtime/inference';
+import { createModelLoader } from '../runtime/verifiedModel';
+import type { Strip } from './strips';
 
-const COLOR_DODGE: BlendMode.ColorDodge = 18;
-const COLOR_BURN: BlendMode.ColorBurn = 19;
-/** Burning with this gray makes every tone 1.3 times as dark. */
-const CONTRAST_GRAY = '#c4c4c4';
+/** Divides a strip's `pixels` by `paper`, which removes shadows, and deepens the ink. */
+type DocumentFilter = (pixels: Tensor, paper: Tensor, strip: Strip) => Promise<Tensor>;
 
-/**
- * Whitens the page of `size` on `canvas`. Dodging with `paperNegative` divides the page by the
- * paper's color, which removes shadows. Burning then deepens light tones, such as thermal print.
- */
-export function applyDocumentFilter(
-  skia: SkiaApi,
-  canvas: SkCanvas,
-  paperNegative: SkImage,
-  size: Size,
-): void {
-  const paint = skia.Paint();
-  paint.setBlendMode(COLOR_DODGE);
-  canvas.scale(size.width / paperNegative.width(), size.height / paperNegative.height());
-  canvas.drawImageOptions(paperNegative, 0, 0, LINEAR_FILTER, NO_MIPMAP, paint);
-  canvas.drawColor(skia.Color(CONTRAST_GRAY), COLOR_BURN);
-  paint.dispose();
+export function createDocumentFilter(inference: InferenceRuntime): DocumentFilter {
+  const loadModel = createModelLoader(inference, 'document-filter.onnx', async (session) => {
+    const dims = [1, 1, 4];
+    const pixels: Tensor = { type: 'uint8', data: Uint8Array.of(0, 64, 128, 255), dims };
+    const paper: Tensor = { type: 'float32', data: Float32Array.of(0.5, 0.5, 0.5, 1), dims };
+    const center: Tensor = { type: 'float32', data: Float32Array.of(0.5), dims: [1] };
+    const { filtered } = await session.run({ pixels, paper, rows: center, columns: center });
+    return [0, 90, 255, 255].every((level, index) => filtered.data[index] === level);
+  });
+
+  return async (pixels, paper, strip) => {
+    const session = await loadModel();
+    return (await session.run({ pixels, paper, ...strip })).filtered;
+  };
 }

@@ -19,7 +19,7 @@ export function withDecodedImage<T>(
   }
 }
 
-function encodeAndDisposeImage(image: SkImage): Uint8Array {
+export function encodeAndDisposeImage(image: SkImage): Uint8Array {
   try {
     return encodeJpeg(image);
   } finally {

@@ -6,9 +6,9 @@ import type { ModelSession, Tensor } from '../runtime/inference';
 import { createModelLoader } from '../runtime/verifiedModel';
 import { createEdgeFitter } from './edgeFitter';
 import type { ImagingRuntime } from './imagingRuntime';
-import { getDistance, mapQuad, scaleQuad } from './perspective';
+import { getDistance, scaleQuad, shiftCorners } from './perspective';
 import { fitQuad } from './quadFitting';
-import { drawResized, getImageSize, renderPixelTensor } from './resampling';
+import { getImageSize, renderResizedTensor } from './resampling';
 import { renderTestPattern, TEST_PATTERN_CORNERS } from './testPattern';
 
 /** Resolves to `null` when `photo` shows no page, or nothing but the page. */
@@ -40,8 +40,7 @@ function startAtTopLeft(corners: Quad, photoSize: Size): Quad {
     const end = quad[(index + 1) % 4];
     return (end.x - start.x) / getDistance(start, end);
   });
-  const firstIndex = cosines.indexOf(Math.max(...cosines));
-  return mapQuad(corners, (_, index) => corners[(firstIndex + index) % 4]);
+  return shiftCorners(corners, cosines.indexOf(Math.max(...cosines)));
 }
 
 export function createPageFinder(runtime: ImagingRuntime): PageFinder {
@@ -57,9 +56,7 @@ export function createPageFinder(runtime: ImagingRuntime): PageFinder {
 
   return async (photo) => {
     const session = await loadModel();
-    const pixels = renderPixelTensor(skia, INPUT_SIZE, (canvas) =>
-      drawResized(canvas, photo, INPUT_SIZE),
-    );
+    const pixels = renderResizedTensor(skia, photo, INPUT_SIZE);
     const roughCorners = await findRoughCorners(session, pixels);
     const corners = roughCorners && (await fitEdges(pixels, roughCorners));
     return corners && startAtTopLeft(corners, getImageSize(photo));

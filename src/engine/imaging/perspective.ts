@@ -1,6 +1,6 @@
 import type { Point, Quad, Size } from '../../types/geometry';
 
-/** A 3 x 3 projective transform in row-major order, as Skia takes it. */
+/** A 3 x 3 projective transform in row-major order. */
 export type Homography = number[];
 
 /** Focal lengths are in units of the photo's longer side. A phone's main camera has about 0.75. */
@@ -15,6 +15,11 @@ export function getDistance(first: Point, second: Point): number {
 
 export function mapQuad(quad: Quad, mapCorner: (corner: Point, index: number) => Point): Quad {
   return quad.map(mapCorner) as Quad;
+}
+
+/** Returns the same corners, starting at `firstIndex`. */
+export function shiftCorners(quad: Quad, firstIndex: number): Quad {
+  return mapQuad(quad, (_, index) => quad[(firstIndex + index) % 4]);
 }
 
 export function scaleQuad(quad: Quad, { width, height }: Size): Quad {
@@ -40,17 +45,6 @@ export function getHomography([topLeft, topRight, bottomRight, bottomLeft]: Quad
 export function transformPoint([a, b, c, d, e, f, g, h, i]: Homography, { x, y }: Point): Point {
   const depth = g * x + h * y + i;
   return { x: (a * x + b * y + c) / depth, y: (d * x + e * y + f) / depth };
-}
-
-/** Returns the transform from `quad` to a rectangle of `size` at the origin. */
-export function getRectifyingHomography(quad: Quad, { width, height }: Size): Homography {
-  const [a, b, c, d, e, f, g, h, i] = getHomography(quad);
-  const determinant = a * (e * i - f * h) + b * (f * g - d * i) + c * (d * h - e * g);
-  return [
-    ...[e * i - f * h, c * h - b * i, b * f - c * e].map((value) => value * width),
-    ...[f * g - d * i, a * i - c * g, c * d - a * f].map((value) => value * height),
-    ...[d * h - e * g, b * g - a * h, a * e - b * d],
-  ].map((value) => value / determinant);
 }
 
 /**

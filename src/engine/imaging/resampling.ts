@@ -1,9 +1,8 @@
 import type { FilterMode, MipmapMode, SkCanvas, SkImage } from '@shopify/react-native-skia';
-import type { Quad, Size } from '../../types/geometry';
+import type { Size } from '../../types/geometry';
 import type { Tensor } from '../runtime/inference';
 import type { SkiaApi } from '../runtime/skia';
 import { drawImage, readRgbaPixels } from './pageImage';
-import { getRectifyingHomography, scaleQuad } from './perspective';
 
 export const LINEAR_FILTER: FilterMode.Linear = 1;
 export const NO_MIPMAP: MipmapMode.None = 0;
@@ -31,12 +30,6 @@ export function drawResized(canvas: SkCanvas, image: SkImage, size: Size): void 
   canvas.drawImageOptions(image, 0, 0, LINEAR_FILTER, NEAREST_MIPMAP);
 }
 
-/** Stretches what `corners` enclose over `size`. Skia uses no mipmap under perspective. */
-export function drawRectified(canvas: SkCanvas, image: SkImage, corners: Quad, size: Size): void {
-  canvas.concat(getRectifyingHomography(scaleQuad(corners, getImageSize(image)), size));
-  canvas.drawImageOptions(image, 0, 0, LINEAR_FILTER, NO_MIPMAP);
-}
-
 /** The caller disposes of the returned image. */
 export function resizeImage(skia: SkiaApi, image: SkImage, size: Size): SkImage {
   return drawImage(skia, size, (canvas) => drawResized(canvas, image, size));
@@ -45,6 +38,10 @@ export function resizeImage(skia: SkiaApi, image: SkImage, size: Size): SkImage 
 /** Returns RGBA bytes of shape [height, width, 4]. */
 export function readPixelTensor(image: SkImage): Tensor {
   return { type: 'uint8', data: readRgbaPixels(image), dims: [image.height(), image.width(), 4] };
+}
+
+export function getTensorSize({ dims: [height, width] }: Tensor): Size {
+  return { width, height };
 }
 
 export function renderPixelTensor(
@@ -58,4 +55,9 @@ export function renderPixelTensor(
   } finally {
     image.dispose();
   }
+}
+
+export function renderResizedTensor(skia: SkiaApi, image: SkImage, size: Size): Tensor {
+  if (size.width === image.width() && size.height === image.height()) return readPixelTensor(image);
+  return renderPixelTensor(skia, size, (canvas) => drawResized(canvas, image, size));
 }

@@ -1,18 +1,19 @@
-import type { SkImage } from '@shopify/react-native-skia';
 import type { Quad } from '../../types/geometry';
 import type { ModelSession, Tensor } from '../runtime/inference';
 import { createModelLoader } from '../runtime/verifiedModel';
 import type { ImagingRuntime } from './imagingRuntime';
 import { getHomography, getRectifiedSize, mapQuad, transformPoint } from './perspective';
-import { drawRectified, getImageSize, renderPixelTensor, scaleSize } from './resampling';
+import type { Rectifier } from './rectifier';
+import { getTensorSize, scaleSize } from './resampling';
 import { FULL_FRAME } from './scanner';
+import { renderInStrips } from './strips';
 import { renderTestPattern } from './testPattern';
 
 /**
  * Resolves to the share of an edge's contrast that lies in its steepest one-pixel step, in the
  * direction where that is lowest: about 0.17 for a smear, and 1 for crisp print or a blank page.
  */
-export type SharpnessMeter = (photo: SkImage, corners: Quad) => Promise<number>;
+export type SharpnessMeter = (photo: Tensor, corners: Quad) => Promise<number>;
 
 const MAX_PIXEL_COUNT = 700_000;
 const MIN_SIDE = 32;
@@ -24,7 +25,10 @@ async function measureSharpness(session: ModelSession, pixels: Tensor): Promise<
   return Math.min(...ratios.data);
 }
 
-export function createSharpnessMeter({ skia, inference }: ImagingRuntime): SharpnessMeter {
+export function createSharpnessMeter(
+  { skia, inference }: ImagingRuntime,
+  rectifyStrip: Rectifier,
+): SharpnessMeter {
   const loadModel = createModelLoader(inference, 'sharpness.onnx', async (session) => {
     // At this size the pattern's edges fall in the middle of a pixel, and so take two steps.
     const size = { width: 102, height: 102 };
@@ -38,11 +42,11 @@ export function createSharpnessMeter({ skia, inference }: ImagingRuntime): Sharp
     const interior = mapQuad(FULL_FRAME, ({ x, y }) =>
       transformPoint(homography, { x: Math.abs(x - MARGIN), y: Math.abs(y - MARGIN) }),
     );
-    const { width, height } = getRectifiedSize(interior, getImageSize(photo));
+    const { width, height } = getRectifiedSize(interior, getTensorSize(photo));
     const scale = Math.min(1, Math.sqrt(MAX_PIXEL_COUNT / (width * height)));
     const size = scaleSize({ width, height }, Math.max(scale, MIN_SIDE / Math.min(width, height)));
-    const pixels = renderPixelTensor(skia, size, (canvas) =>
-      drawRectified(canvas, photo, interior, size),
+    const pixels = await renderInStrips(size, (strip) =>
+      rectifyStrip({ photo, corners: interior, background: 'transparent' }, strip),
     );
     return measureSharpness(session, pixels);
   };
