@@ -48,7 +48,8 @@ function drawLabel(canvas: SkCanvas, label: string, rects: SkRect[], style: Labe
     return Math.min(style.maxFontSize, thickness * 0.7, length / (label.length * MONO_ADVANCE));
   };
   const rect = rects.reduce((best, next) => (getFontSize(next) > getFontSize(best) ? next : best));
-  const scale = getFontSize(rect) / BASE_FONT_SIZE;
+  // Labels of one size share Skia's cached glyphs.
+  const scale = Math.floor(getFontSize(rect)) / BASE_FONT_SIZE;
   canvas.save();
   canvas.translate(rect.x + rect.width / 2, rect.y + rect.height / 2);
   canvas.rotate(style.rotation + style.skewDegrees, 0, 0);

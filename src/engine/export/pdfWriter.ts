@@ -15,6 +15,7 @@ import {
 import type { Rotation } from '../../types/geometry';
 import type { TextLayerWord } from '../../types/page';
 import { yieldToEventLoop } from '../runtime/scheduling';
+import { embedJpeg } from './pdfImage';
 
 /** The page, its image and its two content streams. */
 const OBJECTS_PER_PAGE = 4;
@@ -88,9 +89,9 @@ export async function writePdf(
     await yieldToEventLoop();
     const { jpeg, widthPoints, heightPoints, searchableText } = await renderPage(pageIndex);
     const page = pdf.addPage([widthPoints, heightPoints]);
-    page.drawImage(await pdf.embedJpg(jpeg), { width: widthPoints, height: heightPoints });
+    page.drawImage(await embedJpeg(pdf, jpeg), { width: widthPoints, height: heightPoints });
     if (searchableText) drawInvisibleText(page, font, searchableText);
   }
-  // The library copies each image byte by byte, so the UI gets a turn after each page's objects.
+  // The library serializes the text operators here, so the UI gets a turn after each page's objects.
   return pdf.save({ useObjectStreams: false, objectsPerTick: OBJECTS_PER_PAGE });
 }
