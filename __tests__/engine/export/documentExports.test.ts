@@ -80,6 +80,30 @@ test.each([
   expect(pdf.getPage(0).getSize()).toEqual({ width: 226, height: 900 });
 });
 
+describe('an original PDF', () => {
+  const exportOriginal = async (image) =>
+    Buffer.from(
+      await buildOriginalPdf(engine.skia, [createAnalyzedPage('Text')], async () => image),
+    );
+
+  test('holds a stored JPEG without encoding it again', async () => {
+    const jpeg = await sharp(await createImage('red'))
+      .jpeg()
+      .toBuffer();
+    expect((await exportOriginal(jpeg)).includes(jpeg)).toBe(true);
+  });
+
+  test('holds no EXIF data of an imported photo', async () => {
+    const photo = await sharp(await createImage())
+      .withExif({ IFD0: { Artist: 'Odette' } })
+      .jpeg()
+      .toBuffer();
+    const { bytes } = await (await engine.importer.open(photo)).renderPage(0);
+    expect(photo.includes('Odette')).toBe(true);
+    expect((await exportOriginal(bytes)).includes('Odette')).toBe(false);
+  });
+});
+
 test('an exported JPG has no EXIF data', async () => {
   const photo = await sharp(await createImage())
     .withExif({ IFD3: { GPSLatitudeRef: 'N' } })

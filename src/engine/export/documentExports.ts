@@ -1,6 +1,7 @@
 import type { AnalyzedPage, Page } from '../../types/document';
 import type { Segment } from '../../types/protectedText';
 import { convertToJpeg } from '../imaging/jpegRendering';
+import { detectSourceFormat } from '../import/sourceFormat';
 import type { SkiaApi } from '../runtime/skia';
 import { burnInPage } from './burnIn';
 import { writePdf } from './pdfWriter';
@@ -35,6 +36,7 @@ export function buildRedactedPdf(
   });
 }
 
+/** A stored JPEG has no metadata, so it is embedded as it is. */
 export function buildOriginalPdf(
   skia: SkiaApi,
   pages: Page[],
@@ -42,6 +44,8 @@ export function buildOriginalPdf(
 ): Promise<Uint8Array> {
   return writePdf(pages.length, async (pageIndex) => {
     const { id, widthPoints, heightPoints } = pages[pageIndex];
-    return { jpeg: convertToJpeg(skia, await readPageImage(id)), widthPoints, heightPoints };
+    const image = await readPageImage(id);
+    const jpeg = detectSourceFormat(image) === 'jpeg' ? image : convertToJpeg(skia, image);
+    return { jpeg, widthPoints, heightPoints };
   });
 }
