@@ -8,9 +8,11 @@ import { spawnSync } from 'node:child_process';
 import { readdirSync, readFileSync } from 'node:fs';
 import { cpus } from 'node:os';
 import path from 'node:path';
+import { INTERPRETER_FLAGS } from '../benchmarks/interpreterFlags';
 import { detectPage } from '../src/engine/detection/detectPage';
 import { createEntityModel } from '../src/engine/detection/entityModel';
 import { layoutPlainText } from '../src/engine/detection/plainText';
+import { getCpuSeconds } from './runtime/fileRedaction';
 import { nodeInference } from './runtime/nodeInference';
 
 type Timing = { total: number; javaScript: number };
@@ -21,8 +23,6 @@ const SHORT_LENGTH = 5000;
 const LENGTH_RATIO = 10;
 const MAX_TIME_RATIO = 12;
 const RUN_COUNT = 5;
-/** Turns off V8's compilers. `--jitless` would also turn off WebAssembly, which tsx needs. */
-const INTERPRETER_FLAGS = ['--no-opt', '--no-sparkplug', '--no-maglev', '--regexp-interpret-all'];
 
 function readLayoutText(relativePath: string): string {
   return readFileSync(path.join(LAYOUT_DIRECTORY, relativePath), 'utf8')
@@ -48,10 +48,7 @@ function listSamples(): Record<string, string> {
   };
 }
 
-function getCpuMilliseconds(): number {
-  const { user, system } = process.cpuUsage();
-  return (user + system) / 1000;
-}
+const getCpuMilliseconds = (): number => getCpuSeconds() * 1000;
 
 let inferenceMilliseconds = 0;
 const entityModel = createEntityModel({

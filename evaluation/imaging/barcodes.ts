@@ -15,7 +15,7 @@ const BARCODE_KINDS = {
   linear: { symbologies: ['code128', 'code39', 'interleaved2of5'], moduleSize: 1, maxLength: 14 },
 };
 
-export type BarcodeKind = keyof typeof BARCODE_KINDS;
+type BarcodeKind = keyof typeof BARCODE_KINDS;
 export const BARCODE_KIND_NAMES = Object.keys(BARCODE_KINDS) as BarcodeKind[];
 
 const ENCODER_SCALE = 4;

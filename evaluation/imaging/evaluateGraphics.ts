@@ -13,7 +13,7 @@ import { type Graphic, measureCoverage, rotatePoint } from './measurements';
 import { createRandom } from './random';
 import type { Outcome } from './report';
 
-export type GraphicFile = {
+type GraphicFile = {
   file: Uint8Array;
   signatures: Graphic[];
   barcodes: (Graphic & { text: string })[];
@@ -28,12 +28,12 @@ const CAPTURES = {
   sideways: { angles: [88, 92], degrade: (pipeline: Sharp) => pipeline.blur(0.6) },
 };
 type CaptureName = keyof typeof CAPTURES;
-export const CAPTURE_NAMES = Object.keys(CAPTURES) as CaptureName[];
+const CAPTURE_NAMES = Object.keys(CAPTURES) as CaptureName[];
 
 const MIN_SIGNATURE_COVERAGE = 0.95;
 const MIN_BARCODE_COVERAGE = 0.999;
 
-export function generateGraphicFile(
+function generateGraphicFile(
   { skia }: Engine,
   documents: SkImage[],
   seed: string,

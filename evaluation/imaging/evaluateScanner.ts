@@ -17,16 +17,16 @@ const MIN_OVERLAP = 0.95;
 const NARROW_PAGE_SHARE = 0.2;
 const SHAKE_KERNEL = [0, 1, 0].flatMap((weight) => Array<number>(9).fill(weight));
 
-export const LENSES = {
+const LENSES = {
   sharp: (pipeline: Sharp) => pipeline.blur(0.5),
   'out of focus': (pipeline: Sharp) => pipeline.blur(2),
   shaken: (pipeline: Sharp) => pipeline.convolve({ width: 9, height: 3, kernel: SHAKE_KERNEL }),
 };
 
-export type PhotoRecipe = { seed: string; scene: PhotoScene; lens: keyof typeof LENSES };
+type PhotoRecipe = { seed: string; scene: PhotoScene; lens: keyof typeof LENSES };
 
 /** Photographs one of `documents`, or a strip of it in the shape of a receipt. */
-export function generatePhotoFile(
+function generatePhotoFile(
   { skia }: Engine,
   documents: SkImage[],
   { seed, scene, lens }: PhotoRecipe,

@@ -10,7 +10,7 @@ import { generateSignature, NAMES, SIGNATURE_BASELINE } from './signatures';
 /** `position` is in pixels of the page. */
 export type PlacedGraphic = { kind: string; image: SkImage; position: Point };
 
-export type GraphicPage = {
+type GraphicPage = {
   image: SkImage;
   signatures: PlacedGraphic[];
   barcodes: (PlacedGraphic & { text: string })[];
@@ -68,18 +68,18 @@ export async function generateGraphicPage(
   hasShadow: boolean,
 ): Promise<GraphicPage> {
   const { skia, random, track } = context;
-  const placeNear = (x: number, y: number): Point => ({
+  const choosePositionNear = (x: number, y: number): Point => ({
     x: Math.round(MARGIN + x + random.getNumber(-25, 25)),
     y: Math.round(y + random.getNumber(0, 20)),
   });
   const signatures = [0, 1, 2].map((column) => ({
     ...generateSignature(context),
-    position: placeNear(column * 520, TEXT_BOTTOM + 20),
+    position: choosePositionNear(column * 520, TEXT_BOTTOM + 20),
   }));
   const barcodes: GraphicPage['barcodes'] = [];
   for (const [index, kind] of BARCODE_KIND_NAMES.entries()) {
     const [column, row] = [index % 2, Math.floor(index / 2)];
-    const position = placeNear(
+    const position = choosePositionNear(
       column * BARCODE_CELL.width,
       BARCODE_TOP + row * BARCODE_CELL.height,
     );

@@ -1,10 +1,10 @@
 // Draws signatures in fonts and with pen movements that the segmenter was not trained on.
-import type { SkCanvas, SkImage } from '@shopify/react-native-skia';
+import type { PaintStyle, SkCanvas, SkImage } from '@shopify/react-native-skia';
 import { drawImage } from '../../src/engine/imaging/pageImage';
 import { createPaint, type DrawingContext, loadFont } from './drawing';
 
 /** In pixels at 200 dpi. */
-export const SIGNATURE_SIZE = { width: 480, height: 200 };
+const SIGNATURE_SIZE = { width: 480, height: 200 };
 export const SIGNATURE_BASELINE = 125;
 
 export const NAMES = ['Olivia Marsh', 'J. R. Whitfield', 'Amir Haddad', 'Grace Yun', 'Tomas Berg'];
@@ -14,7 +14,7 @@ const SCRIPT_FONTS = [
   '@expo-google-fonts/la-belle-aurore/400Regular/LaBelleAurore_400Regular.ttf',
   '@expo-google-fonts/meow-script/400Regular/MeowScript_400Regular.ttf',
 ];
-const STROKE_STYLE = 1;
+const STROKE_STYLE: PaintStyle.Stroke = 1;
 
 /** Returns an SVG path of one or two words, each a large initial and a run of loops and humps. */
 function traceScrawl({ random }: DrawingContext): string {
@@ -37,7 +37,7 @@ function traceScrawl({ random }: DrawingContext): string {
   return `M0 0${traceWord()}${random.chooseItem(['', `m22 0${traceWord()}`])}${tail}`;
 }
 
-/** Returns the ink on a transparent ground. */
+/** Returns the ink on a transparent background. */
 export function generateSignature(context: DrawingContext): { image: SkImage; kind: string } {
   const { skia, random, track } = context;
   const kind = random.chooseItem(['script font', 'scrawl']);

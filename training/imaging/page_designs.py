@@ -12,14 +12,14 @@ from cv2.typing import MatLike
 from imaging.textures import choose_color, crop_photograph, draw_shapes, generate_surface
 
 DRAWING_WIDTH, DRAWING_HEIGHT = 420, 560
+FORM_DPI = 40
 
 
-def render_forms(data_directory: Path, dpi: int, page_number: int = 1) -> list[MatLike]:
-    """Return one page of each blank form in gray. A form without that page is left out."""
-    command = ["pdftoppm", "-gray", "-r", str(dpi), "-f", str(page_number), "-singlefile"]
+def render_forms(data_directory: Path) -> list[MatLike]:
+    """Return the first page of each blank form in gray."""
+    command = ["pdftoppm", "-gray", "-r", str(FORM_DPI), "-singlefile"]
     paths = sorted((data_directory / "forms").glob("*.pdf"))
-    outputs = [subprocess.run([*command, path], capture_output=True).stdout for path in paths]
-    files = [np.frombuffer(output, np.uint8) for output in outputs if output]
+    files = [np.frombuffer(subprocess.check_output([*command, path]), np.uint8) for path in paths]
     return [np.asarray(cv2.imdecode(file, cv2.IMREAD_GRAYSCALE)) for file in files]
 
 
@@ -78,7 +78,7 @@ def generate_designs(data_directory: Path) -> dict[str, list[MatLike]]:
     """Return float RGB images for each kind of page."""
     forms = [
         cv2.cvtColor(form, cv2.COLOR_GRAY2RGB) / np.float32(255)
-        for form in render_forms(data_directory, 40)
+        for form in render_forms(data_directory)
     ]
     designs = {
         "sheet": forms * 2 + [draw_design(False, random.uniform(0.22, 0.5)) for _ in range(260)],

@@ -4,9 +4,9 @@ import type { TypefaceName } from './typefaces';
 const INDENT = 20;
 const CELL_GAP = 8;
 
-export type PositionedText = { text: string; x: number; typeface: TypefaceName };
+type PositionedText = { text: string; x: number; typeface: TypefaceName };
 export type AnswerLine = { pieces: PositionedText[]; hasRuleBelow?: boolean };
-export type TextMeasurer = (text: string, typeface: TypefaceName) => number;
+type TextMeasurer = (text: string, typeface: TypefaceName) => number;
 
 function getTypeface(run: AnswerRun): TypefaceName {
   if (run.isCode) return 'mono';

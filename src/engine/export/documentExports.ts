@@ -9,7 +9,7 @@ import { layoutProtectedWords } from './searchableText';
 import { getStraightening, straightenBox } from './straightening';
 import type { ExportRuntime } from './typefaces';
 
-export type PageImageReader = (pageId: string) => Promise<Uint8Array>;
+type PageImageReader = (pageId: string) => Promise<Uint8Array>;
 
 /** `sections` holds each page's protected text. */
 export function buildRedactedPdf(

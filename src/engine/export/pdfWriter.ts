@@ -23,7 +23,7 @@ const COURIER_ADVANCE = 0.6;
 /** The distance from the middle of a line down to its baseline, in em. */
 const BASELINE_OFFSET = 0.25;
 
-export type PdfPageContent = {
+type PdfPageContent = {
   jpeg: Uint8Array;
   widthPoints: number;
   heightPoints: number;

@@ -12,7 +12,7 @@ const MIN_SKEW_DEGREES = 6;
 const MAX_SKEW_DEGREES = 25;
 
 /** Undoes a clockwise skew about the page's center. `scale` keeps the corners on the page. */
-export type Straightening = Size & { skewDegrees: number; scale: number };
+type Straightening = Size & { skewDegrees: number; scale: number };
 
 const toRadians = (degrees: number): number => (degrees * Math.PI) / 180;
 

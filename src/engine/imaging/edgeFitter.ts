@@ -10,7 +10,7 @@ import { renderTestPattern, TEST_PATTERN_CORNERS } from './testPattern';
  * Moves each side of `corners` onto the strongest straight edge near it in the square `pixels`.
  * Resolves to `null` where no outline shows, as around a block of text.
  */
-export type EdgeFitter = (pixels: Tensor, corners: Quad) => Promise<Quad | null>;
+type EdgeFitter = (pixels: Tensor, corners: Quad) => Promise<Quad | null>;
 
 /** In fractions of the frame. */
 const MAX_OFFSET = 0.012;

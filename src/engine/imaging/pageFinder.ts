@@ -12,7 +12,7 @@ import { getImageSize, renderResizedTensor } from './resampling';
 import { renderTestPattern, TEST_PATTERN_CORNERS } from './testPattern';
 
 /** Resolves to `null` when `photo` shows no page, or nothing but the page. */
-export type PageFinder = (photo: SkImage) => Promise<Quad | null>;
+type PageFinder = (photo: SkImage) => Promise<Quad | null>;
 
 const INPUT_SIZE = { width: 768, height: 768 };
 const MASK_SIDE = 192;

@@ -1,7 +1,7 @@
 import type { Point, Quad, Size } from '../../types/geometry';
 
 /** A 3 x 3 projective transform in row-major order. */
-export type Homography = number[];
+type Homography = number[];
 
 /** Focal lengths are in units of the photo's longer side. A phone's main camera has about 0.75. */
 const TYPICAL_FOCAL_LENGTH = 0.75;

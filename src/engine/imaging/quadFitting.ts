@@ -7,7 +7,7 @@ import { getDistance, mapQuad } from './perspective';
 export type Segment = [Point, Point];
 
 /** `overlap` is the intersection over union of the quad and the mask, inside the frame. */
-export type FittedQuad = { corners: Quad; overlap: number };
+type FittedQuad = { corners: Quad; overlap: number };
 
 /** The extent of the mask on one row, in fractions of the frame. */
 type Row = { y: number; left: number; right: number };

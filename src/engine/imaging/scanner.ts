@@ -9,12 +9,12 @@ export const FULL_FRAME: Quad = [
 ];
 
 /** `document` removes shadows and whitens the paper; `photo` keeps the colors. */
-export type PageFilter = 'document' | 'photo';
+type PageFilter = 'document' | 'photo';
 
 /** Applied in this order: crop to `corners`, filter, rotate. */
 export type PageAdjustments = { corners: Quad; filter: PageFilter; rotation: Rotation };
 
-export type PhotoInspection = {
+type PhotoInspection = {
   size: Size;
   /** `null` when no page is found. */
   corners: Quad | null;

@@ -13,7 +13,7 @@ import { renderTestPattern } from './testPattern';
  * Resolves to the share of an edge's contrast that lies in its steepest one-pixel step, in the
  * direction where that is lowest: about 0.17 for a smear, and 1 for crisp print or a blank page.
  */
-export type SharpnessMeter = (photo: Tensor, corners: Quad) => Promise<number>;
+type SharpnessMeter = (photo: Tensor, corners: Quad) => Promise<number>;
 
 const MAX_PIXEL_COUNT = 700_000;
 const MIN_SIDE = 32;
