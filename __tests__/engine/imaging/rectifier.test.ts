@@ -1,15 +1,10 @@
 import { randomBytes } from 'node:crypto';
-import { createNodeEngine } from '../../../evaluation/runtime/nodeEngine';
+import { nodeInference } from '../../../evaluation/runtime/nodeInference';
 import { createRectifier } from '../../../src/engine/imaging/rectifier';
 import { FULL_FRAME } from '../../../src/engine/imaging/scanner';
 import { renderInStrips } from '../../../src/engine/imaging/strips';
 
-let rectifyStrip;
-
-beforeAll(async () => {
-  rectifyStrip = createRectifier(await createNodeEngine());
-});
-
+const rectifyStrip = createRectifier(nodeInference);
 const toGrayPixels = (levels) => levels.flatMap((level) => [level, level, level, 255]);
 
 async function stretchPixels(pixels, [photoWidth, photoHeight], [width, height]) {

@@ -14,9 +14,9 @@ const MIN_SHARPNESS = 0.3;
 
 /** Each model loads at its first use. */
 export function createScanner(runtime: ImagingRuntime): Scanner {
-  const { skia } = runtime;
+  const { skia, inference } = runtime;
   const findPage = createPageFinder(runtime);
-  const rectifyStrip = createRectifier(runtime);
+  const rectifyStrip = createRectifier(inference);
   const measureSharpness = createSharpnessMeter(runtime, rectifyStrip);
   return {
     inspectPhoto: (file) =>

@@ -1,11 +1,10 @@
 import type { Quad } from '../../types/geometry';
-import type { ModelSession, Tensor } from '../runtime/inference';
+import type { InferenceRuntime, ModelSession, Tensor } from '../runtime/inference';
 import { createModelLoader } from '../runtime/verifiedModel';
-import type { ImagingRuntime } from './imagingRuntime';
 import { getHomography, scaleQuad } from './perspective';
 import { getTensorSize } from './resampling';
+import { FULL_FRAME } from './scanner';
 import { renderInStrips, type Strip } from './strips';
-import { renderTestPattern, TEST_PATTERN_CORNERS } from './testPattern';
 
 const BACKGROUND_LEVELS = { transparent: 0, white: 255 };
 
@@ -38,18 +37,14 @@ async function rectifyStrip(
   return rectified;
 }
 
-export function createRectifier({ skia, inference }: ImagingRuntime): Rectifier {
+export function createRectifier(inference: InferenceRuntime): Rectifier {
   const loadModel = createModelLoader(inference, 'rectifier.onnx', async (session) => {
-    const photo = renderTestPattern(
-      skia,
-      { width: 8, height: 8 },
-      { inner: '#404040', outer: 'white' },
+    const blackAndGray = Uint8Array.of(0, 0, 0, 255, 200, 200, 200, 255);
+    const photo: Tensor = { type: 'uint8', data: blackAndGray, dims: [1, 2, 4] };
+    const { data } = await renderInStrips({ width: 1, height: 1 }, (strip) =>
+      rectifyStrip(session, { photo, corners: FULL_FRAME, background: 'white' }, strip),
     );
-    const region: PageRegion = { photo, corners: TEST_PATTERN_CORNERS, background: 'white' };
-    const { data } = await renderInStrips({ width: 2, height: 2 }, (strip) =>
-      rectifyStrip(session, region, strip),
-    );
-    return data[0] === 0x40;
+    return [100, 100, 100, 255].every((level, index) => data[index] === level);
   });
   return async (region, strip) => rectifyStrip(await loadModel(), region, strip);
 }
