@@ -45,6 +45,11 @@ describe('recognition', () => {
     expect(await recognizeForm(text)).toMatchObject({ title: 'Form W-2' });
   });
 
+  it('recognizes a page whose text ends inside a label', async () => {
+    const text = `${fillW2()}\n4 Social security tax withhe`;
+    expect(await recognizeForm(text)).toMatchObject({ title: 'Form W-2' });
+  });
+
   it('does not take a letter that mentions a form for that form', async () => {
     const letter =
       'Please send your Form W-2, the Wage and Tax Statement, with your last name on it.';

@@ -51,7 +51,7 @@ export function createPhraseSearch({ words }: PageLayout): PhraseSearch {
     const shape = getPhraseShape(phrase);
     const slack = shape.length < CHARACTERS_PER_ERROR ? 0 : 1;
     return [...findStarts(shape)].flatMap((start) => {
-      const end = start + shape.length;
+      const end = Math.min(start + shape.length, compactText.length);
       const first = findSpanIndex(compactSpans, start + slack);
       const last = findSpanIndex(compactSpans, end - 1 - slack);
       // OCR joins a box's number to its label, but a phrase does not start inside a word.
