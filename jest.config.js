@@ -11,6 +11,8 @@ const untranspiledPackages = [
 
 module.exports = {
   testTimeout: 120_000,
+  // A worker grows past 1 GB otherwise, and then can need more than Jest's 500 ms to exit.
+  workerIdleMemoryLimit: '300MB',
   projects: [
     {
       displayName: 'node',
