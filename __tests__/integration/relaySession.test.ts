@@ -1,17 +1,13 @@
-import { setTimeout } from 'node:timers/promises';
 import { connectSocketUpdates } from '../../src/services/relay/socketUpdates';
 import { CREDENTIAL_KEYS } from '../../src/services/storage/storageKeys';
 import { selectPlan, selectQuestionsLeft } from '../../src/store/entitlementSelectors';
 import { startDevRelay } from '../../test/devRelay';
 import { createEntitlementFixture } from '../../test/entitlementFixture';
+import { waitUntil } from '../../test/waitUntil';
 
 let relay, fixture, connection, getState;
 
 const readSession = () => JSON.parse(fixture.secretStore.items.get(CREDENTIAL_KEYS.sessionToken));
-
-async function waitUntil(condition) {
-  while (!condition()) await setTimeout(20, undefined, { ref: false });
-}
 
 beforeAll(async () => {
   relay = await startDevRelay();
@@ -78,10 +74,10 @@ it('reconnects a socket whose token was refused, and receives a plan change', as
     onSubscription,
   });
   // Once to renew the token, and once after connecting.
-  await waitUntil(() => refreshSubscription.mock.calls.length === 2);
+  await waitUntil(() => expect(refreshSubscription).toHaveBeenCalledTimes(2));
 
   await getState().purchasePlan('pro');
-  await waitUntil(() => onSubscription.mock.calls.length > 0);
+  await waitUntil(() => expect(onSubscription).toHaveBeenCalled());
   disconnect();
 
   expect(onSubscription).toHaveBeenCalledWith(getState().subscription);

@@ -1,7 +1,7 @@
 import { readFile } from 'node:fs/promises';
 
 /** Offsets are UTF-16 code units. */
-export type LabelledSpan = { start: number; end: number; type: string; category?: string };
+type LabelledSpan = { start: number; end: number; type: string; category?: string };
 
 export type TextRecord = { id: unknown; text: string; spans?: LabelledSpan[] };
 
