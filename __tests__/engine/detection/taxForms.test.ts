@@ -108,6 +108,12 @@ describe('identity fields', () => {
     expect(coversWord(boxes, fillW2({ ssn: '5 1 2 4 4 9 0 8 7' }), '7')).toBe(true);
   });
 
+  it('covers the whole page when one line of text cannot locate a field with ink', async () => {
+    const page = layoutPlainText('OMB No. 1545-0074\tLast name\tSocial security number');
+    const { findings } = await detectPage(page, RULES_ONLY, { hasInk: () => true });
+    expect(findings[0].boxes).toEqual([{ x: 0, y: 0, w: 1, h: 1 }]);
+  });
+
   it('finds nothing on a blank form', async () => {
     expect(await detectValues(fillW2({ ssn: '', employee: '' }))).toEqual([]);
   });

@@ -4,6 +4,8 @@ import { clampValue, createBoxFromCorners } from '../../redaction/boxGeometry';
 
 /** Words farther than this from the region, in line heights, have little weight in its mapping. */
 const NEIGHBORHOOD_RADIUS = 12;
+/** Below this, the words are on one line and define no map, so the whole page is covered. */
+const MIN_RELATIVE_DETERMINANT = 1e-9;
 
 /** The weighted sums of a coordinate, and of its products with the layout's x and y. */
 type Moments = { sum: number; withX: number; withY: number };
@@ -45,10 +47,12 @@ export function mapToPage({ words }: PageText, region: Box): Box {
   const { totalWeight, sumX, sumY, sumXX, sumXY, sumYY, pageX, pageY } = sumMoments(words, region);
   const [meanX, meanY] = [sumX / totalWeight, sumY / totalWeight];
   const [xx, xy, yy] = [sumXX - sumX * meanX, sumXY - sumX * meanY, sumYY - sumY * meanY];
+  const determinant = xx * yy - xy * xy;
+  if (determinant <= MIN_RELATIVE_DETERMINANT * sumXX * sumYY) return { x: 0, y: 0, w: 1, h: 1 };
   const mapEdges = ({ sum, withX, withY }: Moments): number[] => {
     const [centeredWithX, centeredWithY] = [withX - sum * meanX, withY - sum * meanY];
-    const slopeX = (centeredWithX * yy - centeredWithY * xy) / (xx * yy - xy * xy);
-    const slopeY = (centeredWithY * xx - centeredWithX * xy) / (xx * yy - xy * xy);
+    const slopeX = (centeredWithX * yy - centeredWithY * xy) / determinant;
+    const slopeY = (centeredWithY * xx - centeredWithX * xy) / determinant;
     const center = sum / totalWeight - slopeX * meanX - slopeY * meanY;
     const halfSize = (Math.abs(slopeX) * region.w + Math.abs(slopeY) * region.h) / 2;
     return [clampValue(center - halfSize, 0, 1), clampValue(center + halfSize, 0, 1)];
