@@ -16,7 +16,7 @@ import {
 import { createNodeEngine, type NodeEngine } from './runtime/nodeEngine';
 
 const USAGE = `Usage: npm run redact -- --output DIR [--specialist ${SPECIALIST_KINDS.join('|')}] [--password TEXT] FILE...`;
-const SPECIALIST_DIRECTORY = path.join(__dirname, '../server/specialists');
+const SPECIALIST_DIRECTORY = 'server/specialists';
 
 async function redactFile(
   engine: NodeEngine,

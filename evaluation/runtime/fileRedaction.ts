@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { PDFDocument } from '@cantoo/pdf-lib';
+import { readFile } from 'node:fs/promises';
 import type { Specialist } from '../../src/engine/detection/specialist';
 import { buildRedactedPdf } from '../../src/engine/export/documentExports';
 import { ImportError } from '../../src/engine/import/importer';
@@ -53,11 +53,9 @@ export async function exportFile(
   return { text: joinSections(sections), pdf };
 }
 
-/** Analyzes a one-line PDF, so that a later measurement does not include loading the models. */
+/** Analyzes the app's sample, so that a later measurement does not include loading the models. */
 export async function loadEngineModels(engine: NodeEngine): Promise<void> {
-  const document = await PDFDocument.create();
-  document.addPage().drawText('Please call Jane Doe today.', { x: 72, y: 720, size: 12 });
-  await analyzeFile(engine, await document.save());
+  await analyzeFile(engine, new Uint8Array(await readFile('assets/samples/sample-letter.pdf')));
 }
 
 export function getCpuSeconds(): number {

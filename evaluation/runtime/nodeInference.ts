@@ -4,7 +4,8 @@ import * as onnx from 'onnxruntime-node';
 import type { InferenceRuntime, ModelSession } from '../../src/engine/runtime/inference';
 import { createOnnxSession } from '../../src/engine/runtime/onnxSession';
 
-const MODEL_DIRECTORY = path.join(__dirname, '../../assets/models');
+/** npm runs every script in the repository's root. */
+const MODEL_DIRECTORY = 'assets/models';
 
 function loadModelFile(modelPath: string): Promise<ModelSession> {
   return createOnnxSession(onnx, modelPath, { intraOpNumThreads: 1, logSeverityLevel: 3 });
