@@ -1,7 +1,20 @@
 import type { Box, Rotation } from './geometry';
 
+/** The edges of a character's ink. Glyphs with the same `shapeId` are meant to look the same. */
+export type Glyph = { shapeId: number; left: number; top: number; right: number; bottom: number };
+
+/** How a level word is set, in pixels of the page image. */
+export type GlyphRun = {
+  glyphs: Glyph[];
+  baseline: number;
+  capHeight: number;
+  /** The pen's x before the first glyph and after the last. */
+  penStart: number;
+  penEnd: number;
+};
+
 /** A word of a PDF's own text. It is untrusted until checked against the rendered pixels. */
-export type TextLayerWord = { text: string; box: Box };
+export type TextLayerWord = { text: string; box: Box; run?: GlyphRun };
 
 /** One page as a viewer shows it: an opaque RGB or gray JPEG or PNG with no metadata. */
 export type PageImage = {

@@ -20,7 +20,7 @@ from imaging.scanner_graphs import (
     to_color_planes,
 )
 from recognition.alphabet import REPOSITORY_ROOT
-from recognition.export import export_graph
+from recognition.onnx_export import export_graph
 
 MIN_GRAPHIC_PROBABILITY = 0.3
 

@@ -3,7 +3,8 @@
 import numpy as np
 import onnx
 
-OPSET_VERSION = 17
+from recognition.onnx_export import OPSET_VERSION
+
 # ONNX Runtime multiplies rows of 16 pixels five times faster than single pixels.
 PIXELS_PER_ROW = 16
 LUMA_IN_64THS = [[19], [38], [7], [0]]

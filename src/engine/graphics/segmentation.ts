@@ -4,7 +4,7 @@ import { sumValues } from '../recognition/statistics';
 import { clampValue, createBoxFromCorners } from '../redaction/boxGeometry';
 
 /** In the order of the model's output. `signature` has a meaning only within `handwriting`. */
-export const GRAPHIC_CLASSES = ['barcode', 'handwriting', 'picture', 'signature', 'print'] as const;
+const GRAPHIC_CLASSES = ['barcode', 'handwriting', 'picture', 'signature', 'print'] as const;
 
 export type GraphicClass = (typeof GRAPHIC_CLASSES)[number];
 
@@ -72,15 +72,19 @@ export function getRegionBox({ width, height }: Size, region: Run[], margin: num
   );
 }
 
+function findCellEdge(fraction: number, cellCount: number, offset: number): number {
+  return clampValue(Math.round(fraction * cellCount + offset), 0, cellCount);
+}
+
 /** Returns the cells whose center is within `margin` cells of `box`. */
-export function getBoxRuns({ width, height }: Size, box: Box, margin = 0): Run[] {
-  const getRange = (position: number, length: number, cellCount: number): number[] =>
-    [position * cellCount - margin, (position + length) * cellCount + margin].map((bound) =>
-      clampValue(Math.round(bound), 0, cellCount),
-    );
-  const [start, end] = getRange(box.x, box.w, width);
-  const [top, bottom] = getRange(box.y, box.h, height);
-  return Array.from({ length: bottom - top }, (_, index) => ({ row: top + index, start, end }));
+function getBoxRuns({ width, height }: Size, { x, y, w, h }: Box, margin = 0): Run[] {
+  const start = findCellEdge(x, width, -margin);
+  const end = findCellEdge(x + w, width, margin);
+  const bottom = findCellEdge(y + h, height, margin);
+  const runs: Run[] = [];
+  for (let row = findCellEdge(y, height, -margin); row < bottom; row++)
+    runs.push({ row, start, end });
+  return runs;
 }
 
 export function getBoxProbability(
@@ -94,15 +98,17 @@ export function getBoxProbability(
 /** Returns `runs` without the cells within `margin` cells of `boxes`. */
 export function eraseBoxes(grid: Size, runs: Run[], boxes: Box[], margin: number): Run[] {
   if (runs.length === 0) return runs;
-  const rows = Array.from({ length: grid.height }, () => new Uint8Array(grid.width));
-  for (const box of boxes) {
-    for (const { row, start, end } of getBoxRuns(grid, box, margin)) rows[row].fill(1, start, end);
+  const { width, height } = grid;
+  const mask = new Uint8Array(width * height);
+  for (const { row, start, end } of boxes.flatMap((box) => getBoxRuns(grid, box, margin))) {
+    mask.fill(1, row * width + start, row * width + end);
   }
   function eraseRun({ row, start: firstColumn, end: endColumn }: Run): Run[] {
-    const start = rows[row].indexOf(0, firstColumn);
-    if (start < 0 || start >= endColumn) return [];
-    const end = rows[row].indexOf(1, start);
-    if (end < 0 || end >= endColumn) return [{ row, start, end: endColumn }];
+    const cells = mask.subarray(row * width, row * width + endColumn);
+    const start = cells.indexOf(0, firstColumn);
+    if (start < 0) return [];
+    const end = cells.indexOf(1, start);
+    if (end < 0) return [{ row, start, end: endColumn }];
     return [{ row, start, end }, ...eraseRun({ row, start: end, end: endColumn })];
   }
   return runs.flatMap(eraseRun);

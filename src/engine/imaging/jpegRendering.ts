@@ -4,7 +4,7 @@ import type { PageImage } from '../../types/page';
 import type { SkiaApi } from '../runtime/skia';
 import { decodeImage, drawImage, encodeJpeg } from './pageImage';
 import { drawResized, getImageSize, limitSize } from './resampling';
-import { rotateBox, rotateImage } from './rotation';
+import { rotateImage, rotateTextLayer } from './rotation';
 
 export function withDecodedImage<T>(
   skia: SkiaApi,
@@ -48,7 +48,7 @@ export function rotatePageClockwise(skia: SkiaApi, page: PageImage): PageImage {
   const bytes = encodeAndDisposeImage(
     withDecodedImage(skia, page.bytes, (image) => rotateImage(skia, image, 90)),
   );
-  const textLayer = page.textLayer.map((word) => ({ ...word, box: rotateBox(word.box, 90) }));
+  const textLayer = rotateTextLayer(page.textLayer, 90);
   const { widthPoints: heightPoints, heightPoints: widthPoints } = page;
   return { ...size, widthPoints, heightPoints, bytes, textLayer };
 }

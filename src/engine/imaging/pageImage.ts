@@ -59,10 +59,10 @@ export function encodeJpeg(image: SkImage, quality = DEFAULT_JPEG_QUALITY): Uint
   return image.encodeToBytes(JPEG_FORMAT, quality);
 }
 
-/** Returns four bytes a pixel, row by row from the top left. `size` limits the area that is read. */
-export function readRgbaPixels(image: SkImage, size?: Size): Uint8Array {
+/** Returns four bytes a pixel, row by row from row `top`. `size` limits the area that is read. */
+export function readRgbaPixels(image: SkImage, size?: Size, top = 0): Uint8Array {
   const { width, height, alphaType } = { ...image.getImageInfo(), ...size };
-  const pixels = image.readPixels(0, 0, { width, height, alphaType, colorType: RGBA_COLOR_TYPE });
+  const pixels = image.readPixels(0, top, { width, height, alphaType, colorType: RGBA_COLOR_TYPE });
   if (!pixels) throw new Error(`Skia cannot read the pixels of a ${width} x ${height} image`);
   return pixels as Uint8Array;
 }

@@ -1,5 +1,6 @@
 import type { SkImage } from '@shopify/react-native-skia';
 import type { Box, Rotation } from '../../types/geometry';
+import type { TextLayerWord } from '../../types/page';
 import type { SkiaApi } from '../runtime/skia';
 import { drawImage } from './pageImage';
 
@@ -13,6 +14,11 @@ export function rotateBox(box: Box, rotation: Rotation): Box {
   if (rotation === 0) return box;
   const turned = { x: 1 - box.y - box.h, y: box.x, w: box.h, h: box.w };
   return rotateBox(turned, toRotation(rotation - 90));
+}
+
+/** The words are no longer level, so they lose their glyph runs. */
+export function rotateTextLayer(textLayer: TextLayerWord[], rotation: Rotation): TextLayerWord[] {
+  return textLayer.map(({ text, box }) => ({ text, box: rotateBox(box, rotation) }));
 }
 
 /** The caller disposes of the returned image. */

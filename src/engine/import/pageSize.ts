@@ -1,7 +1,7 @@
 import type { Size } from '../../types/geometry';
 import type { PageImage } from '../../types/page';
 
-export const POINTS_PER_INCH = 72;
+const POINTS_PER_INCH = 72;
 /** A 12-megapixel photo fits, and so does a canvas of an iOS WebView. */
 const MAX_PAGE_PIXELS = 13_000_000;
 const MAX_PAGE_SIDE = 16_000;

@@ -40,7 +40,8 @@ function scoreClasses(frames: Frames, range: LineRange, classes: number[]): numb
   const endingInCharacter = new Float64Array(classes.length + 1);
   endingInBlank[0] = 1;
   // Paths outside these counts are negligible.
-  let [minCount, maxCount] = [1, 1];
+  let minCount = 1;
+  let maxCount = 1;
   const endFrame = getFrameIndex(frames, range.end);
   for (let frame = getFrameIndex(frames, range.start); frame < endFrame; frame++) {
     const row = frame * CLASS_COUNT;

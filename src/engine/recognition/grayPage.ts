@@ -21,6 +21,14 @@ export type GrayPageReader = (image: SkImage) => Promise<GrayPage>;
 const BLOCK_SIDE = 4;
 /** training/recognition/gray_pyramid.py takes its RGBA input in rows of this length. */
 const BYTES_PER_INPUT_ROW = 64;
+const INKED_CELL_SIDE = 16;
+const OUTPUTS = [
+  { name: 'full', reduction: 1 },
+  { name: 'half', reduction: 2 },
+  { name: 'quarter', reduction: BLOCK_SIDE },
+  { name: 'inkedCells', reduction: INKED_CELL_SIDE },
+];
+const PIXELS_PER_STRIP = 400_000;
 const KNOWN_GRAY_LEVEL = 200;
 
 function runPyramid(
@@ -40,29 +48,41 @@ async function givesKnownAnswer(session: ModelSession): Promise<boolean> {
   return quarter.data[0] === KNOWN_GRAY_LEVEL;
 }
 
+function createGrayTensor({ width, height }: Size, reduction: number): Tensor {
+  const dims = [1, 1, Math.ceil(height / reduction), Math.ceil(width / reduction)];
+  return { type: 'uint8', data: new Uint8Array(dims[2] * dims[3]), dims };
+}
+
+/** Works in strips, so that the page is never in JavaScript's memory at four bytes a pixel. */
+async function convertImage(session: ModelSession, image: SkImage): Promise<GrayPage> {
+  const [width, height] = [image.width(), image.height()];
+  const size = { width: width - (width % BLOCK_SIDE), height: height - (height % BLOCK_SIDE) };
+  const tensors = OUTPUTS.map(({ reduction }) => createGrayTensor(size, reduction));
+  const stripHeight = Math.ceil(PIXELS_PER_STRIP / width / INKED_CELL_SIDE) * INKED_CELL_SIDE;
+  for (let top = 0; top < size.height; top += stripHeight) {
+    const stripSize = { width: size.width, height: Math.min(stripHeight, size.height - top) };
+    const strips = await runPyramid(session, readRgbaPixels(image, stripSize, top), stripSize);
+    OUTPUTS.forEach(({ name, reduction }, index) => {
+      const { data, dims } = tensors[index];
+      data.set(strips[name].data, (top / reduction) * dims[3]);
+    });
+  }
+  const [full, half, quarter, inkedCells] = tensors;
+  return {
+    width,
+    height,
+    levels: [full, half, quarter].map((level, index) => ({ image: level, scale: 2 ** -index })),
+    inkedRegions: findInkedRegions(inkedCells, INKED_CELL_SIDE, size),
+  };
+}
+
 /** The reader converts an image once, however many analyzers ask for it. */
 export function createGrayPageReader(inference: InferenceRuntime): GrayPageReader {
   const loadPyramid = createModelLoader(inference, 'gray-pyramid.onnx', givesKnownAnswer);
   const pages = new WeakMap<SkImage, GrayPage>();
 
-  async function convertImage(image: SkImage): Promise<GrayPage> {
-    const [width, height] = [image.width(), image.height()];
-    const size = { width: width - (width % BLOCK_SIDE), height: height - (height % BLOCK_SIDE) };
-    const session = await loadPyramid();
-    const { full, half, quarter, inkedCells } = await runPyramid(
-      session,
-      readRgbaPixels(image, size),
-      size,
-    );
-    const levels = [full, half, quarter].map((level, index) => ({
-      image: level,
-      scale: 2 ** -index,
-    }));
-    return { width, height, levels, inkedRegions: findInkedRegions(inkedCells, size) };
-  }
-
   return async (image) => {
-    const page = pages.get(image) ?? (await convertImage(image));
+    const page = pages.get(image) ?? (await convertImage(await loadPyramid(), image));
     pages.set(image, page);
     return page;
   };

@@ -3,14 +3,13 @@ import { createBoxFromCorners, getEnclosingBox } from '../redaction/boxGeometry'
 import type { Tensor } from '../runtime/inference';
 
 /** In page pixels. */
-const CELL_SIDE = 16;
 const MARGIN = 32;
 
 /**
- * Returns boxes, one below the other, around the cells that are not one flat tone. `inkedCells`
- * has the dimensions [1, 1, row, column] and holds 1 for such a cell.
+ * Returns boxes, one below the other, around the inked cells. The tensor has the dimensions
+ * [1, 1, row, column] and holds 1 for such a cell. `cellSide` is in page pixels.
  */
-export function findInkedRegions({ data, dims }: Tensor, page: Size): Box[] {
+export function findInkedRegions({ data, dims }: Tensor, cellSide: number, page: Size): Box[] {
   const [, , rowCount, columnCount] = dims;
   const regions: Box[] = [];
   for (let row = 0; row < rowCount; row++) {
@@ -18,12 +17,12 @@ export function findInkedRegions({ data, dims }: Tensor, page: Size): Box[] {
     if (!cells.includes(1)) continue;
     const box = createBoxFromCorners(
       {
-        x: Math.max(cells.indexOf(1) * CELL_SIDE - MARGIN, 0),
-        y: Math.max(row * CELL_SIDE - MARGIN, 0),
+        x: Math.max(cells.indexOf(1) * cellSide - MARGIN, 0),
+        y: Math.max(row * cellSide - MARGIN, 0),
       },
       {
-        x: Math.min((cells.lastIndexOf(1) + 1) * CELL_SIDE + MARGIN, page.width),
-        y: Math.min((row + 1) * CELL_SIDE + MARGIN, page.height),
+        x: Math.min((cells.lastIndexOf(1) + 1) * cellSide + MARGIN, page.width),
+        y: Math.min((row + 1) * cellSide + MARGIN, page.height),
       },
     );
     const previous = regions.at(-1);

@@ -14,7 +14,7 @@ export type StripFormat = {
 /** `columnCount` columns from `firstColumn` of a strip show `line` from the offset `start` on. */
 export type LineCrop = { line: TextLine; start: number; firstColumn: number; columnCount: number };
 
-/** `CropperGraph` in training/recognition/export.py describes a segment's values. */
+/** `CropperGraph` in training/recognition/image_graphs.py describes a segment's values. */
 const SEGMENT_LENGTH = 11;
 
 export function selectLineLevel(page: GrayPage, line: TextLine, format: StripFormat): PyramidLevel {

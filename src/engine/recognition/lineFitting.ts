@@ -18,7 +18,10 @@ const MAX_SNAP_ANGLE = 0.3;
 const MIN_LINE_PITCH = 0.7;
 
 function getMeanPoint(samples: BandSample[]): CenterPoint {
-  let [x, y, capHeight, width] = [0, 0, 0, 0];
+  let x = 0;
+  let y = 0;
+  let capHeight = 0;
+  let width = 0;
   for (const sample of samples) {
     x += sample.x * sample.width;
     y += sample.y * sample.width;
@@ -31,7 +34,10 @@ function getMeanPoint(samples: BandSample[]): CenterPoint {
 /** Finds the band's principal axis. */
 function measureBand(samples: BandSample[]): Band {
   const center = getMeanPoint(samples);
-  let [xx, xy, yy, totalWidth] = [0, 0, 0, 0];
+  let xx = 0;
+  let xy = 0;
+  let yy = 0;
+  let totalWidth = 0;
   for (const { x, y, width } of samples) {
     xx += width * ((x - center.x) ** 2 + width ** 2 / 12);
     xy += width * (x - center.x) * (y - center.y);
@@ -74,7 +80,8 @@ function sliceBand(
   { samples, center }: Band,
   direction: Point,
 ): { start: number; end: number; bins: BandSample[][] } {
-  let [start, end] = [Infinity, -Infinity];
+  let start = Infinity;
+  let end = -Infinity;
   for (const sample of samples) {
     const reach = Math.max(Math.abs(direction.x * sample.width) / 2, 1);
     const position = projectPoint(sample, direction);

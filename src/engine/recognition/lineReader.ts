@@ -47,10 +47,17 @@ function extendToInk(word: DecodedWord, frames: Frames, flags: Float32Array): De
   const endFrame = getFrameIndex(frames, word.range.end);
   const isInWord = (frame: number): boolean =>
     flags[frame * FLAG_COUNT + IN_WORD_FLAG] > MIN_IN_WORD_PROBABILITY;
-  let [start, end] = [getFrameIndex(frames, word.start), getFrameIndex(frames, word.end)];
+  let start = getFrameIndex(frames, word.start);
+  let end = getFrameIndex(frames, word.end);
   while (start > firstFrame && isInWord(start - 1)) start--;
   while (end < endFrame && isInWord(end)) end++;
   return { ...word, start: getFrameOffset(frames, start), end: getFrameOffset(frames, end) };
+}
+
+function getUpsideDownShare(flags: Float32Array): number {
+  let sum = 0;
+  for (let index = UPSIDE_DOWN_FLAG; index < flags.length; index += FLAG_COUNT) sum += flags[index];
+  return (sum * FLAG_COUNT) / flags.length;
 }
 
 async function readStrip(
@@ -61,7 +68,8 @@ async function readStrip(
   const { strip } = await cropStrip(models, page, crops, STRIP_FORMAT);
   const outputs = await models.reader.run({ strip });
   return crops.map(({ line, start, firstColumn, columnCount }) => {
-    const [firstFrame, frameCount] = [firstColumn / FRAME_WIDTH, columnCount / FRAME_WIDTH];
+    const firstFrame = firstColumn / FRAME_WIDTH;
+    const frameCount = columnCount / FRAME_WIDTH;
     const sliceOutput = <T>(name: string, rowLength: number): T =>
       outputs[name].data.subarray(
         firstFrame * rowLength,
@@ -75,14 +83,10 @@ async function readStrip(
       accentClasses: sliceOutput('accentClasses', 1),
     };
     const flags = sliceOutput<Float32Array>('flags', FLAG_COUNT);
-    let upsideDownShare = 0;
-    for (let index = UPSIDE_DOWN_FLAG; index < flags.length; index += FLAG_COUNT) {
-      upsideDownShare += flags[index] / frameCount;
-    }
     const words = decodeWords(frames, { start, end: getFrameOffset(frames, frameCount) }).map(
       (word) => extendToInk(word, frames, flags),
     );
-    return { line, frames, words, upsideDownShare };
+    return { line, frames, words, upsideDownShare: getUpsideDownShare(flags) };
   });
 }
 

@@ -2,11 +2,13 @@ import { strFromU8 } from 'fflate';
 import type { InferenceRuntime, ModelSession } from '../runtime/inference';
 import { BLANK_CLASS, encodeText } from './alphabet';
 
-/** training/recognition/export.py defines the inputs and outputs of the first three sessions. */
+/** export.py and image_graphs.py in training/recognition define the project's own models. */
 export type RecognitionModels = {
   detector: ModelSession;
   cropper: ModelSession;
   reader: ModelSession;
+  glyphMatcher: ModelSession;
+  inkFinder: ModelSession;
   /** PP-OCRv4's line recognizer. */
   rereader: ModelSession;
   /** Pairs of a class of `rereader` and the same character's class of `reader`. */
@@ -41,6 +43,8 @@ export async function loadRecognitionModels(
       detector: await loadSession('line-detector.onnx'),
       cropper: await loadSession('line-cropper.onnx'),
       reader: await loadSession('line-reader.onnx'),
+      glyphMatcher: await loadSession('glyph-matcher.onnx'),
+      inkFinder: await loadSession('ink-finder.onnx'),
       rereader: await loadSession('vendor/ppocr-recognizer.onnx'),
       rereaderClasses: mapRereaderClasses(strFromU8(dictionary)),
     };

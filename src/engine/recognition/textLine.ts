@@ -1,5 +1,5 @@
 import type { Box, Point } from '../../types/geometry';
-import { getEnclosingBox } from '../redaction/boxGeometry';
+import { createBoxFromCorners, getEnclosingBox } from '../redaction/boxGeometry';
 
 /** A point on a line's center, halfway up its capitals. All values are in page pixels. */
 export type CenterPoint = Point & { capHeight: number };
@@ -78,17 +78,20 @@ export function getLineCenter(line: TextLine): CenterPoint {
   return locateOffset(line, line.length / 2);
 }
 
+function keepPoint(point: Point): Point {
+  return point;
+}
+
 /** Returns the bounds of the text in `range`, after `transform` is applied to its corners. */
-export function getRangeBounds(
-  line: TextLine,
-  range: LineRange,
-  transform = (point: Point): Point => point,
-): Box {
-  const corners = [range.start, range.end].flatMap((offset) => {
+export function getRangeBounds(line: TextLine, range: LineRange, transform = keepPoint): Box {
+  const sides = [range.start, range.end].map((offset) => {
     const { x, y, downX, downY } = locateOffset(line, offset);
-    return [-ASCENT, DESCENT].map((down) => ({ x: x + downX * down, y: y + downY * down }));
+    return createBoxFromCorners(
+      transform({ x: x - downX * ASCENT, y: y - downY * ASCENT }),
+      transform({ x: x + downX * DESCENT, y: y + downY * DESCENT }),
+    );
   });
-  return getEnclosingBox(corners.map((corner) => ({ ...transform(corner), w: 0, h: 0 })));
+  return getEnclosingBox(sides);
 }
 
 /** Returns the offset of `point` along the line's chord, and its distance below, in cap heights. */

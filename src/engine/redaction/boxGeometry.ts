@@ -17,13 +17,15 @@ export function createBoxFromCorners(first: Point, second: Point): Box {
 }
 
 export function getEnclosingBox(boxes: Box[]): Box {
-  return createBoxFromCorners(
-    { x: Math.min(...boxes.map((box) => box.x)), y: Math.min(...boxes.map((box) => box.y)) },
-    {
-      x: Math.max(...boxes.map((box) => box.x + box.w)),
-      y: Math.max(...boxes.map((box) => box.y + box.h)),
-    },
-  );
+  const first = { x: Infinity, y: Infinity };
+  const second = { x: -Infinity, y: -Infinity };
+  for (const { x, y, w, h } of boxes) {
+    first.x = Math.min(first.x, x);
+    first.y = Math.min(first.y, y);
+    second.x = Math.max(second.x, x + w);
+    second.y = Math.max(second.y, y + h);
+  }
+  return createBoxFromCorners(first, second);
 }
 
 /** Whether every corner turns clockwise, so that no two sides cross. */

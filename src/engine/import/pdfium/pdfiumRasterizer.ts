@@ -58,7 +58,12 @@ function renderPage(context: DocumentContext, pageIndex: number): Promise<PageIm
     const widthPoints = pdfium.FPDF_GetPageWidthF(page);
     const heightPoints = pdfium.FPDF_GetPageHeightF(page);
     const size = getRenderedSize({ width: widthPoints, height: heightPoints });
-    const details = { ...size, widthPoints, heightPoints, textLayer: readTextLayer(pdfium, page) };
+    const details = {
+      ...size,
+      widthPoints,
+      heightPoints,
+      textLayer: readTextLayer(pdfium, page, size),
+    };
     // Without an `await`, the page is closed before any other call can close its document.
     return drawPage(context, page, size).then((bytes) => ({ bytes, ...details }));
   } finally {

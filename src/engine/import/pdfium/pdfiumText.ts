@@ -1,46 +1,131 @@
-import type { Point } from '../../../types/geometry';
+import type { Point, Size } from '../../../types/geometry';
 import type { TextLayerWord } from '../../../types/page';
-import { createBoxFromCorners, getEnclosingBox } from '../../redaction/boxGeometry';
+import { buildTextLayer, type Edges, type PdfWord } from '../pdfWords';
 import { allocateBytes, freeBytes, type Pdfium } from './pdfiumMemory';
 
-/** FPDF_PageToDevice returns integers, so positions are requested on a fine grid. */
-const GRID_SIZE = 100_000;
+/** `output` points to memory for the results of one call. */
+type TextContext = {
+  pdfium: Pdfium;
+  textPage: number;
+  output: number;
+  toPixels(x: number, y: number): Point;
+};
+
+/** FPDF_PageToDevice returns integers, so positions are requested on a finer grid. */
+const STEPS_PER_PIXEL = 100;
+/** In points. */
+const PROBE_DISTANCE = 1000;
 /** The mode of the OCR layer that scanners put over a picture. */
 const INVISIBLE_RENDER_MODE = 3;
-const SPACE_CODE = 0x20;
+/** PDFium reports a hyphen at the end of a line as this character, with no line break after it. */
+const LINE_END_HYPHEN = '\u0002';
+const WORD = new RegExp(`[^\\s${LINE_END_HYPHEN}]+${LINE_END_HYPHEN}?`, 'g');
+const MIN_LIGHT_GREEN = 200;
 const MAX_CHARACTER_COUNT = 50_000;
 
-/** Returns the page's own words, in fractions of the page as a viewer shows it. */
-export function readTextLayer(pdfium: Pdfium, page: number): TextLayerWord[] {
+/** The map from a page's coordinates to its image is affine, so three points determine it. */
+function createPixelTransform(
+  pdfium: Pdfium,
+  page: number,
+  size: Size,
+  output: number,
+): TextContext['toPixels'] {
+  const [width, height] = [size.width * STEPS_PER_PIXEL, size.height * STEPS_PER_PIXEL];
+  const convertPoint = (x: number, y: number): Point => {
+    pdfium.FPDF_PageToDevice(page, 0, 0, width, height, 0, x, y, output, output + 4);
+    const heap = pdfium.pdfium.HEAP32;
+    return { x: heap[output / 4] / STEPS_PER_PIXEL, y: heap[output / 4 + 1] / STEPS_PER_PIXEL };
+  };
+  const origin = convertPoint(0, 0);
+  const right = convertPoint(PROBE_DISTANCE, 0);
+  const up = convertPoint(0, PROBE_DISTANCE);
+  return (x, y) => ({
+    x: origin.x + ((right.x - origin.x) * x + (up.x - origin.x) * y) / PROBE_DISTANCE,
+    y: origin.y + ((right.y - origin.y) * x + (up.y - origin.y) * y) / PROBE_DISTANCE,
+  });
+}
+
+function readDouble({ pdfium, output }: TextContext, index: number): number {
+  return pdfium.pdfium.HEAPF64[output / 8 + index];
+}
+
+function readFloat({ pdfium, output }: TextContext, index: number): number {
+  return pdfium.pdfium.HEAPF32[output / 4 + index];
+}
+
+function readInkEdges(context: TextContext, index: number): Edges {
+  const { pdfium, textPage, output, toPixels } = context;
+  pdfium.FPDFText_GetCharBox(textPage, index, output, output + 8, output + 16, output + 24);
+  const first = toPixels(readDouble(context, 0), readDouble(context, 2));
+  const second = toPixels(readDouble(context, 1), readDouble(context, 3));
+  return {
+    left: Math.min(first.x, second.x),
+    top: Math.min(first.y, second.y),
+    right: Math.max(first.x, second.x),
+    bottom: Math.max(first.y, second.y),
+  };
+}
+
+/** Returns the start of the character's baseline, and the vector of one em along it. */
+function readBaseline(context: TextContext, index: number): { origin: Point; em: Point } {
+  const { pdfium, textPage, output, toPixels } = context;
+  const fontSize = pdfium.FPDFText_GetFontSize(textPage, index);
+  pdfium.FPDFText_GetCharOrigin(textPage, index, output, output + 8);
+  const x = readDouble(context, 0);
+  const y = readDouble(context, 1);
+  const origin = toPixels(x, y);
+  pdfium.FPDFText_GetMatrix(textPage, index, output);
+  const end = toPixels(x + fontSize * readFloat(context, 0), y + fontSize * readFloat(context, 1));
+  return { origin, em: { x: end.x - origin.x, y: end.y - origin.y } };
+}
+
+function readPenEnd(context: TextContext, index: number): number {
+  const { pdfium, textPage, output, toPixels } = context;
+  pdfium.FPDFText_GetLooseCharBox(textPage, index, output);
+  return Math.max(
+    toPixels(readFloat(context, 0), readFloat(context, 1)).x,
+    toPixels(readFloat(context, 2), readFloat(context, 3)).x,
+  );
+}
+
+function hasLightFill({ pdfium, textPage, output }: TextContext, index: number): boolean {
+  pdfium.FPDFText_GetFillColor(textPage, index, output, output + 4, output + 8, output + 12);
+  const green = pdfium.pdfium.HEAP32[output / 4 + 1];
+  return green >= MIN_LIGHT_GREEN;
+}
+
+function readWord(context: TextContext, text: string, firstIndex: number): PdfWord | undefined {
+  const { pdfium, textPage } = context;
+  const textObject = pdfium.FPDFText_GetTextObject(textPage, firstIndex);
+  if (pdfium.FPDFTextObj_GetTextRenderMode(textObject) === INVISIBLE_RENDER_MODE) return undefined;
+  const { origin, em } = readBaseline(context, firstIndex);
+  return {
+    text,
+    style: `${pdfium.FPDFTextObj_GetFont(textObject)} ${Math.round(em.x * STEPS_PER_PIXEL)}`,
+    isLight: hasLightFill(context, firstIndex),
+    origin,
+    angle: Math.atan2(em.y, em.x),
+    penEnd: readPenEnd(context, firstIndex + text.length - 1),
+    inkEdges: text.split('').map((_, index) => readInkEdges(context, firstIndex + index)),
+  };
+}
+
+/** Returns the page's own words, for its image of `size`. */
+export function readTextLayer(pdfium: Pdfium, page: number, size: Size): TextLayerWord[] {
   const output = allocateBytes(pdfium, 4 * Float64Array.BYTES_PER_ELEMENT);
   const textPage = pdfium.FPDFText_LoadPage(page);
-
-  const convertPoint = (x: number, y: number): Point => {
-    pdfium.FPDF_PageToDevice(page, 0, 0, GRID_SIZE, GRID_SIZE, 0, x, y, output, output + 4);
-    const heap = pdfium.pdfium.HEAP32;
-    return { x: heap[output / 4] / GRID_SIZE, y: heap[output / 4 + 1] / GRID_SIZE };
-  };
-  const getCharacterBox = (index: number): TextLayerWord['box'] => {
-    pdfium.FPDFText_GetCharBox(textPage, index, output, output + 8, output + 16, output + 24);
-    const [left, right, bottom, top] = pdfium.pdfium.HEAPF64.subarray(output / 8, output / 8 + 4);
-    return createBoxFromCorners(convertPoint(left, top), convertPoint(right, bottom));
-  };
-  const isPainted = (index: number): boolean =>
-    pdfium.FPDFTextObj_GetTextRenderMode(pdfium.FPDFText_GetTextObject(textPage, index)) !==
-    INVISIBLE_RENDER_MODE;
-
   try {
+    const toPixels = createPixelTransform(pdfium, page, size, output);
+    const context = { pdfium, textPage, output, toPixels };
     const length = Math.min(pdfium.FPDFText_CountChars(textPage), MAX_CHARACTER_COUNT);
     // One UTF-16 unit for each character keeps string offsets equal to PDFium's indexes.
     const text = Array.from({ length }, (_, index) =>
-      String.fromCharCode(Math.max(pdfium.FPDFText_GetUnicode(textPage, index), SPACE_CODE)),
+      String.fromCharCode(pdfium.FPDFText_GetUnicode(textPage, index)),
     ).join('');
-    return [...text.matchAll(/\S+/g)]
-      .filter(({ index }) => isPainted(index))
-      .map(({ 0: word, index }) => ({
-        text: word,
-        box: getEnclosingBox([getCharacterBox(index), getCharacterBox(index + word.length - 1)]),
-      }));
+    const words = [...text.matchAll(WORD)].flatMap(
+      (match) => readWord(context, match[0].replace(LINE_END_HYPHEN, '-'), match.index) ?? [],
+    );
+    return buildTextLayer(words, size);
   } finally {
     pdfium.FPDFText_ClosePage(textPage);
     freeBytes(pdfium, output);

@@ -45,7 +45,8 @@ export function createCell(words: PlacedWord[]): Cell {
   const boxes = words.map(({ layoutBox }) => layoutBox);
   const y = sumValues(boxes, (box) => box.y) / boxes.length;
   const h = sumValues(boxes, (box) => box.h) / boxes.length;
-  return { words, box: { ...getEnclosingBox(boxes), y, h } };
+  const { x, w } = getEnclosingBox(boxes);
+  return { words, box: { x, y, w, h } };
 }
 
 function joinCloseCells(cells: Cell[], maxGap: number): Cell[] {
@@ -61,7 +62,7 @@ function joinCloseCells(cells: Cell[], maxGap: number): Cell[] {
 /** `maxGap` is in line heights. */
 export function splitAtGaps(words: PlacedWord[], maxGap: number): Cell[] {
   return joinCloseCells(
-    words.map((word) => createCell([word])),
+    words.map((word) => ({ words: [word], box: word.layoutBox })),
     maxGap,
   );
 }

@@ -1,14 +1,14 @@
 import { distance } from 'fastest-levenshtein';
-import type { Size } from '../../types/geometry';
-import type { TextLayerWord } from '../../types/page';
-import { normalizeTypography } from './alphabet';
-import { type DecodedWord, decodeWords, divideWord, type Frames, scoreText } from './ctc';
-import type { ReadLine } from './lineReader';
-import { getTextPrior, isKnownWord } from './spelling';
-import { getRangeBounds, joinTexts, locateOffset, type TextLine } from './textLine';
+import type { Size } from '../../../types/geometry';
+import type { TextLayerWord } from '../../../types/page';
+import { normalizeTypography } from '../alphabet';
+import { type DecodedWord, decodeWords, divideWord, type Frames, scoreText } from '../ctc';
+import type { ReadLine } from '../lineReader';
+import { getTextPrior, isKnownWord } from '../spelling';
+import { getRangeBounds, joinTexts, locateOffset, type TextLine } from '../textLine';
 
 /** In page pixels. */
-type LayerWord = { text: string; left: number; right: number; middle: number };
+type LocatedWord = { text: string; left: number; right: number; middle: number };
 
 const MIN_LIKELIHOOD_RATIO = 0.01;
 const MIN_PROBABILITY = 0.002;
@@ -21,7 +21,7 @@ function mergeLookalikes(text: string): string {
   return text.replaceAll('I', 'l');
 }
 
-function findAlignedWords(line: TextLine, word: DecodedWord, row: LayerWord[]): LayerWord[] {
+function findAlignedWords(line: TextLine, word: DecodedWord, row: LocatedWord[]): LocatedWord[] {
   const [start, end] = [locateOffset(line, word.start), locateOffset(line, word.end)];
   const [x, y] = [(start.x + end.x) / 2, (start.y + end.y) / 2];
   return row.filter(({ left, right, middle }) => {
@@ -40,27 +40,46 @@ function looksMisread(layerText: string, readText: string): boolean {
   );
 }
 
+/** Scoring ignores accents, and a loose one inside a number would hide it from the detectors. */
+function isWellFormed(layerText: string): boolean {
+  return /^[^\s\p{M}]+$/u.test(layerText);
+}
+
+/** Whether the pixels fit `layerText` nearly as well as they fit the reader's own `reading`. */
+export function isSupportedByPixels(
+  layerText: string,
+  reading: Pick<DecodedWord, 'text' | 'range' | 'confidence'>,
+  frames: Frames,
+): boolean {
+  if (!isWellFormed(layerText)) return false;
+  if (layerText === reading.text) return true;
+  const minProbability = Math.max(reading.confidence * MIN_LIKELIHOOD_RATIO, MIN_PROBABILITY);
+  const fitsPixels =
+    mergeLookalikes(layerText) === mergeLookalikes(reading.text) ||
+    scoreText(frames, reading.range, layerText) >= minProbability;
+  return fitsPixels && !looksMisread(layerText, reading.text);
+}
+
 function verifyWord(word: DecodedWord, frames: Frames, layerText: string): DecodedWord {
   const text = normalizeTypography(layerText);
-  // Scoring ignores accents, and a loose one inside a number would hide it from the detectors.
-  if (!/^[^\s\p{M}]+$/u.test(text)) return word;
-  const minProbability = Math.max(word.confidence * MIN_LIKELIHOOD_RATIO, MIN_PROBABILITY);
-  const fitsPixels =
-    mergeLookalikes(text) === mergeLookalikes(word.text) ||
-    scoreText(frames, word.range, text) >= minProbability;
-  if (fitsPixels && !looksMisread(text, word.text)) return { ...word, text, confidence: 1 };
-  return distance(text, word.text) <= MAX_DISPUTED_EDIT_COUNT ? { ...word, layerText: text } : word;
+  if (isSupportedByPixels(text, word, frames)) return { ...word, text, confidence: 1 };
+  const isDisputed = isWellFormed(text) && distance(text, word.text) <= MAX_DISPUTED_EDIT_COUNT;
+  return isDisputed ? { ...word, layerText: text } : word;
 }
 
 /** Splits `word` as the layer does, if the reader saw at least a trace of each space. */
-function restoreSpaces(word: DecodedWord, frames: Frames, layerWords: LayerWord[]): DecodedWord[] {
+function restoreSpaces(
+  word: DecodedWord,
+  frames: Frames,
+  layerWords: LocatedWord[],
+): DecodedWord[] {
   if (layerWords.length < 2) return [word];
   const parts = decodeWords(frames, word.range, MIN_LIKELIHOOD_RATIO);
   const isSame = layerWords.every(({ text }, index) => text === parts[index]?.text);
   return isSame ? divideWord(word, parts) : [word];
 }
 
-function verifyLine({ line, frames, words }: ReadLine, row: LayerWord[]): DecodedWord[] {
+function verifyLine({ line, frames, words }: ReadLine, row: LocatedWord[]): DecodedWord[] {
   const alignedWords = words.map((word) => findAlignedWords(line, word, row));
   return words.flatMap((word, index) => {
     const layerWords = alignedWords[index];

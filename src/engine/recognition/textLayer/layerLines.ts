@@ -1,0 +1,85 @@
+import type { GrayImage } from '../grayPage';
+import { removeNoise } from '../noise';
+import {
+  containsPoint,
+  getLineCenter,
+  getRangeBounds,
+  hasSimilarAngle,
+  type WordLine,
+} from '../textLine';
+import { createLineThrough, type LayerWord } from './layerWords';
+
+/** In cap heights. */
+const MAX_WORD_GAP = 2;
+const MAX_SPACE_WIDTH = 0.8;
+const ANTIALIASING_MARGIN = 0.15;
+/** In gray levels. */
+const MIN_DIVIDER_CONTRAST = 32;
+const MAX_SIZE_DEVIATION = 0.12;
+/** A watermark or a signature that lies across a word is larger than this. */
+const MAX_SAME_PRINT_RATIO = 1.5;
+
+/** Whether ink, such as a cell's border, stands between two words at half their height. */
+function hasDivider({ levels }: GrayImage, previous: LayerWord, word: LayerWord): boolean {
+  const { data, dims } = levels[0].image;
+  const rowStart = Math.floor(word.baseline - word.capHeight / 2) * dims[3];
+  const margin = ANTIALIASING_MARGIN * word.capHeight;
+  const tones = data.subarray(
+    rowStart + Math.ceil(previous.right + margin),
+    rowStart + Math.floor(word.left - margin),
+  );
+  return Math.max(...tones) - Math.min(...tones) >= MIN_DIVIDER_CONTRAST;
+}
+
+function continuesLine(page: GrayImage, previous: LayerWord | undefined, word: LayerWord): boolean {
+  if (previous?.baseline !== word.baseline) return false;
+  if (Math.abs(word.capHeight / previous.capHeight - 1) > MAX_SIZE_DEVIATION) return false;
+  const gap = (word.left - previous.right) / word.capHeight;
+  return gap < MAX_SPACE_WIDTH || (gap < MAX_WORD_GAP && !hasDivider(page, previous, word));
+}
+
+function createWordLine(words: LayerWord[]): WordLine {
+  const first = words[0];
+  return {
+    line: createLineThrough(first, words[words.length - 1]),
+    words: words.map(({ text, left, right }) => ({
+      text,
+      start: (left - first.left) / first.capHeight,
+      end: (right - first.left) / first.capHeight,
+      confidence: 1,
+    })),
+  };
+}
+
+function findRepeatedWords({ line, words }: WordLine, layerWords: LayerWord[]): LayerWord[] {
+  if (!hasSimilarAngle(line, 0)) return [];
+  const center = getLineCenter(line);
+  const boxes = words.map((word) => getRangeBounds(line, word));
+  return layerWords.filter(({ left, right, baseline, capHeight }) => {
+    const y = baseline - capHeight / 2;
+    return (
+      Math.abs(y - center.y) < capHeight / 2 &&
+      center.capHeight < MAX_SAME_PRINT_RATIO * capHeight &&
+      boxes.some((box) => containsPoint(box, { x: (left + right) / 2, y }))
+    );
+  });
+}
+
+/**
+ * Returns lines of the `layerWords` that `readLines` do not hold already. The words must be in the
+ * order of `selectOrdinaryWords`.
+ */
+export function buildLayerLines(
+  page: GrayImage,
+  layerWords: LayerWord[],
+  readLines: WordLine[],
+): WordLine[] {
+  const repeatedWords = new Set(readLines.flatMap((line) => findRepeatedWords(line, layerWords)));
+  const words = layerWords.filter((word) => !repeatedWords.has(word));
+  const groups: LayerWord[][] = [];
+  words.forEach((word, index) => {
+    if (!continuesLine(page, words[index - 1], word)) groups.push([]);
+    groups[groups.length - 1].push(word);
+  });
+  return removeNoise(groups.map(createWordLine));
+}
