@@ -1,5 +1,6 @@
-import type { Point, Size } from '../../types/geometry';
+import type { Box, Point, Size } from '../../types/geometry';
 import type { Glyph, GlyphRun, TextLayerWord } from '../../types/page';
+import { createBoxFromCorners } from '../redaction/boxGeometry';
 
 export type Edges = { left: number; top: number; right: number; bottom: number };
 
@@ -19,6 +20,7 @@ export type PdfWord = {
   inkEdges: Edges[];
 };
 
+const STEPS_PER_PIXEL = 10;
 const MAX_LEVEL_ANGLE = 0.001;
 /** In pixels. Without it, a baseline halfway between two rows could be rounded the wrong way. */
 const POSITION_ERROR = 0.005;
@@ -40,55 +42,58 @@ function measureCapHeights(words: PdfWord[]): Map<string, number> {
   return capHeights;
 }
 
+function countSteps(distance: number): number {
+  return Math.round(distance * STEPS_PER_PIXEL);
+}
+
 /** Keeps the stored text layer short. */
 function roundPosition(position: number): number {
-  return Math.round(position * 10) / 10;
+  return countSteps(position) / STEPS_PER_PIXEL;
+}
+
+/** `shapeIds` gains the shapes that it does not have yet. */
+function createRun(word: PdfWord, capHeight: number, shapeIds: Map<string, number>): GlyphRun {
+  const { text, style, isLight, origin, penEnd, inkEdges } = word;
+  // PDFium draws a baseline on the nearest pixel boundary.
+  const baseline = Math.round(origin.y + POSITION_ERROR);
+  const shift = baseline - origin.y;
+  const glyphs: Glyph[] = [];
+  for (let index = 0; index < text.length; index++) {
+    const { left, top, right, bottom } = inkEdges[index];
+    const size = `${countSteps(right - left)} ${countSteps(bottom - top)}`;
+    const shape = `${style} ${isLight} ${text[index]} ${size}`;
+    const shapeId = shapeIds.get(shape) ?? shapeIds.size;
+    shapeIds.set(shape, shapeId);
+    glyphs.push({
+      shapeId,
+      left: roundPosition(left),
+      top: roundPosition(top + shift),
+      right: roundPosition(right),
+      bottom: roundPosition(bottom + shift),
+    });
+  }
+  return { glyphs, baseline, capHeight, penStart: origin.x, penEnd };
+}
+
+function getWordBox({ inkEdges }: PdfWord, { width, height }: Size): Box {
+  const first = inkEdges[0];
+  const last = inkEdges[inkEdges.length - 1];
+  return createBoxFromCorners(
+    { x: Math.min(first.left, last.left) / width, y: Math.min(first.top, last.top) / height },
+    {
+      x: Math.max(first.right, last.right) / width,
+      y: Math.max(first.bottom, last.bottom) / height,
+    },
+  );
 }
 
 /** Gives each level word its glyphs, numbered so that those of one shape share an id. */
-export function buildTextLayer(words: PdfWord[], { width, height }: Size): TextLayerWord[] {
+export function buildTextLayer(words: PdfWord[], size: Size): TextLayerWord[] {
   const capHeights = measureCapHeights(words.filter(isLevel));
   const shapeIds = new Map<string, number>();
-
-  function createRun({
-    text,
-    style,
-    isLight,
-    origin,
-    penEnd,
-    inkEdges,
-  }: PdfWord): GlyphRun | undefined {
-    const capHeight = capHeights.get(style);
-    if (capHeight === undefined) return undefined;
-    // PDFium draws a baseline on the nearest pixel boundary.
-    const baseline = Math.round(origin.y + POSITION_ERROR);
-    const shift = baseline - origin.y;
-    const glyphs = inkEdges.map(({ left, top, right, bottom }, index): Glyph => {
-      const shape = `${style} ${isLight} ${text[index]} ${roundPosition(right - left)} ${roundPosition(bottom - top)}`;
-      const shapeId = shapeIds.get(shape) ?? shapeIds.size;
-      shapeIds.set(shape, shapeId);
-      return {
-        shapeId,
-        left: roundPosition(left),
-        top: roundPosition(top + shift),
-        right: roundPosition(right),
-        bottom: roundPosition(bottom + shift),
-      };
-    });
-    return { glyphs, baseline, capHeight, penStart: origin.x, penEnd };
-  }
-
-  return words.map((word) => {
-    const first = word.inkEdges[0];
-    const last = word.inkEdges[word.text.length - 1];
-    const x = Math.min(first.left, last.left) / width;
-    const y = Math.min(first.top, last.top) / height;
-    const w = Math.max(first.right, last.right) / width - x;
-    const h = Math.max(first.bottom, last.bottom) / height - y;
-    return {
-      text: word.text,
-      box: { x, y, w, h },
-      run: isLevel(word) ? createRun(word) : undefined,
-    };
-  });
+  return words.map((word) => ({
+    text: word.text,
+    box: getWordBox(word, size),
+    run: isLevel(word) ? createRun(word, capHeights.get(word.style) ?? 0, shapeIds) : undefined,
+  }));
 }

@@ -98,6 +98,10 @@ function readWord(context: TextContext, text: string, firstIndex: number): PdfWo
   const { pdfium, textPage } = context;
   const textObject = pdfium.FPDFText_GetTextObject(textPage, firstIndex);
   if (pdfium.FPDFTextObj_GetTextRenderMode(textObject) === INVISIBLE_RENDER_MODE) return undefined;
+  const inkEdges: Edges[] = [];
+  for (let index = 0; index < text.length; index++) {
+    inkEdges.push(readInkEdges(context, firstIndex + index));
+  }
   const { origin, em } = readBaseline(context, firstIndex);
   return {
     text,
@@ -106,8 +110,18 @@ function readWord(context: TextContext, text: string, firstIndex: number): PdfWo
     origin,
     angle: Math.atan2(em.y, em.x),
     penEnd: readPenEnd(context, firstIndex + text.length - 1),
-    inkEdges: text.split('').map((_, index) => readInkEdges(context, firstIndex + index)),
+    inkEdges,
   };
+}
+
+/** One UTF-16 unit for each character keeps string offsets equal to PDFium's indexes. */
+function readCharacters({ pdfium, textPage }: TextContext): string {
+  const length = Math.min(pdfium.FPDFText_CountChars(textPage), MAX_CHARACTER_COUNT);
+  let text = '';
+  for (let index = 0; index < length; index++) {
+    text += String.fromCharCode(pdfium.FPDFText_GetUnicode(textPage, index));
+  }
+  return text;
 }
 
 /** Returns the page's own words, for its image of `size`. */
@@ -117,14 +131,11 @@ export function readTextLayer(pdfium: Pdfium, page: number, size: Size): TextLay
   try {
     const toPixels = createPixelTransform(pdfium, page, size, output);
     const context = { pdfium, textPage, output, toPixels };
-    const length = Math.min(pdfium.FPDFText_CountChars(textPage), MAX_CHARACTER_COUNT);
-    // One UTF-16 unit for each character keeps string offsets equal to PDFium's indexes.
-    const text = Array.from({ length }, (_, index) =>
-      String.fromCharCode(pdfium.FPDFText_GetUnicode(textPage, index)),
-    ).join('');
-    const words = [...text.matchAll(WORD)].flatMap(
-      (match) => readWord(context, match[0].replace(LINE_END_HYPHEN, '-'), match.index) ?? [],
-    );
+    const words: PdfWord[] = [];
+    for (const match of readCharacters(context).matchAll(WORD)) {
+      const word = readWord(context, match[0].replace(LINE_END_HYPHEN, '-'), match.index);
+      if (word) words.push(word);
+    }
     return buildTextLayer(words, size);
   } finally {
     pdfium.FPDFText_ClosePage(textPage);

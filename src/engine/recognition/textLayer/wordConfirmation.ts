@@ -66,23 +66,23 @@ async function matchWords(
 ): Promise<{ visibleWords: LayerWord[]; matchedWords: LayerWord[] }> {
   const glyphs = words.flatMap((word) => word.glyphs);
   const indexesByShape = new Map<number, number>();
-  glyphs.forEach((glyph, index) => {
-    if (references.get(glyph.shapeId) === glyph) indexesByShape.set(glyph.shapeId, index);
-  });
+  for (const [shapeId, glyph] of references) indexesByShape.set(shapeId, glyphs.indexOf(glyph));
   const referenceIndexes = glyphs.map(({ shapeId }) => indexesByShape.get(shapeId) ?? 0);
   const { differences, contrasts } = await compareGlyphs(models, page, glyphs, referenceIndexes);
 
   const visibleWords: LayerWord[] = [];
   const matchedWords: LayerWord[] = [];
-  let offset = 0;
-  const isVisible = (_: Glyph, index: number): boolean =>
-    contrasts[offset + index] >= MIN_GLYPH_CONTRAST;
-  const isMatch = ({ shapeId }: Glyph, index: number): boolean =>
-    references.has(shapeId) && differences[offset + index] <= MAX_GLYPH_DIFFERENCE;
+  let index = 0;
   for (const word of words) {
-    if (word.glyphs.every(isVisible)) visibleWords.push(word);
-    if (word.glyphs.every(isMatch)) matchedWords.push(word);
-    offset += word.glyphs.length;
+    let isVisible = true;
+    let isMatch = true;
+    for (const { shapeId } of word.glyphs) {
+      isVisible &&= contrasts[index] >= MIN_GLYPH_CONTRAST;
+      isMatch &&= references.has(shapeId) && differences[index] <= MAX_GLYPH_DIFFERENCE;
+      index++;
+    }
+    if (isVisible) visibleWords.push(word);
+    if (isMatch) matchedWords.push(word);
   }
   return { visibleWords, matchedWords };
 }
