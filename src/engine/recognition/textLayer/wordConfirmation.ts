@@ -12,6 +12,8 @@ type References = Map<number, Glyph>;
 
 /** A later round finds other samples for the shapes whose first sample was not confirmed. */
 const SAMPLING_ROUND_COUNT = 2;
+/** With no more of its samples confirmed than this, the whole layer is set aside. */
+const MAX_UNRELIABLE_SHARE = 0.5;
 /** In cap heights. It is less than a space, so that no part of a neighboring word is read. */
 const WORD_MARGIN = 0.2;
 const MAX_GLYPH_DIFFERENCE = 0.25;
@@ -110,8 +112,9 @@ export async function confirmWords(
 
   for (let round = 0; round < SAMPLING_ROUND_COUNT; round++) {
     await readWords(selectSamples([...unreadWords], references));
+    const sampleCount = words.length - unreadWords.size;
+    if (confirmedWords.size <= MAX_UNRELIABLE_SHARE * sampleCount) return [];
   }
-  if (confirmedWords.size === 0) return [];
   const { visibleWords, matchedWords } = await matchWords(models, page, words, references);
   for (const word of matchedWords) {
     if (unreadWords.delete(word)) confirmedWords.add(word);
