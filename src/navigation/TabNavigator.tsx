@@ -4,12 +4,13 @@ import {
 } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Label } from '../components/ui/Label';
 import { getText, type TextKey } from '../i18n/getText';
 import { FilesScreen } from '../screens/FilesScreen';
 import { HomeScreen } from '../screens/HomeScreen';
 import { SettingsScreen } from '../screens/SettingsScreen';
 import { FolderLock, House, type LucideIcon, Settings } from '../theme/icons';
-import { FONT_FAMILIES } from '../theme/metrics';
+import { MAX_FONT_SCALES } from '../theme/metrics';
 import { usePalette } from '../theme/usePalette';
 import type { TabParameters } from './routes';
 
@@ -20,6 +21,15 @@ function createTabOptions(titleKey: TextKey, Glyph: LucideIcon): BottomTabNaviga
   return {
     title: getText(titleKey),
     tabBarAccessibilityLabel: getText(titleKey),
+    tabBarLabel: ({ focused }) => (
+      <Label
+        variant="tab"
+        color={focused ? 'primary' : 'textMuted'}
+        maxFontSizeMultiplier={MAX_FONT_SCALES.bar}
+      >
+        {getText(titleKey)}
+      </Label>
+    ),
     tabBarIcon: ({ color }) => <Glyph color={color} size={22} />,
   };
 }
@@ -28,7 +38,7 @@ export function TabNavigator(): ReactElement {
   const screenOptions = {
     headerShown: false,
     tabBarInactiveTintColor: usePalette().textMuted,
-    tabBarLabelStyle: { fontFamily: FONT_FAMILIES.semibold, fontWeight: 'normal', fontSize: 12 },
+    tabBarLabelPosition: 'below-icon',
     tabBarStyle: { height: TAB_BAR_HEIGHT + useSafeAreaInsets().bottom },
   } as const;
   return (

@@ -4,6 +4,9 @@ export const TOUCH_TARGET = 48;
 
 export const RADII = { control: 12, card: 14, bubble: 16 } as const;
 
+/** Limits on the system's text size. Bars and controls stay on screen, and must leave room. */
+export const MAX_FONT_SCALES = { content: 2, control: 1.5, bar: 1.3 } as const;
+
 export const FONT_FAMILIES = {
   regular: 'Inter-Regular',
   semibold: 'Inter-SemiBold',
@@ -18,6 +21,7 @@ export const TYPOGRAPHY = StyleSheet.create({
   body: { fontFamily: FONT_FAMILIES.regular, fontSize: 15, lineHeight: 22 },
   caption: { fontFamily: FONT_FAMILIES.regular, fontSize: 13, lineHeight: 18 },
   captionStrong: { fontFamily: FONT_FAMILIES.semibold, fontSize: 13, lineHeight: 18 },
+  tab: { fontFamily: FONT_FAMILIES.semibold, fontSize: 12, lineHeight: 15 },
   mono: { fontFamily: FONT_FAMILIES.mono, fontSize: 13, lineHeight: 20 },
 });
 

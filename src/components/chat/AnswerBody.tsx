@@ -1,19 +1,22 @@
 import type { ReactElement } from 'react';
-import { ScrollView, StyleSheet, Text, View } from 'react-native';
+import { ScrollView, StyleSheet, Text, useWindowDimensions, View } from 'react-native';
 import { FONT_FAMILIES, LAYOUT } from '../../theme/metrics';
 import type { Palette } from '../../theme/palette';
 import { useThemedStyles } from '../../theme/usePalette';
 import type { AnswerBlock, AnswerRun } from '../../types/chat';
 import { Label } from '../ui/Label';
+import { estimateColumnWidths } from './columnWidths';
 
 const INDENT = 22;
 const MAX_DEPTH = 5;
-const MIN_COLUMN_WIDTH = 96;
+const CELL_PADDING = 6;
 const VARIANTS = { paragraph: 'body', heading: 'title', code: 'mono' } as const;
 
 /** Has no way to show an image or a link, so an answer can never cause a request. */
 export function AnswerBody({ blocks }: { blocks: AnswerBlock[] }): ReactElement {
   const styles = useThemedStyles(createStyles);
+
+  const { fontScale } = useWindowDimensions();
 
   const renderRuns = (runs: AnswerRun[]): ReactElement[] =>
     runs.map((run, index) => (
@@ -34,12 +37,10 @@ export function AnswerBody({ blocks }: { blocks: AnswerBlock[] }): ReactElement 
   function renderBlock(block: AnswerBlock, key: number): ReactElement {
     if (block.kind === 'rule') return <View key={key} style={styles.row} />;
     if (block.kind === 'table') {
+      const widths = estimateColumnWidths(block.rows, fontScale);
       return (
         <ScrollView key={key} horizontal contentContainerStyle={styles.grow}>
-          <View
-            role="table"
-            style={[styles.grow, { width: block.rows[0].length * MIN_COLUMN_WIDTH }]}
-          >
+          <View role="table" style={styles.grow}>
             {block.rows.map((cells, rowIndex) => (
               <View
                 key={rowIndex}
@@ -47,7 +48,11 @@ export function AnswerBody({ blocks }: { blocks: AnswerBlock[] }): ReactElement 
                 style={[styles.row, rowIndex === 0 && styles.headerRow]}
               >
                 {cells.map((runs, cellIndex) => (
-                  <Label key={cellIndex} role="cell" style={[LAYOUT.fill, styles.cell]}>
+                  <Label
+                    key={cellIndex}
+                    role="cell"
+                    style={[styles.cell, { width: widths[cellIndex] + 2 * CELL_PADDING }]}
+                  >
                     {renderRuns(runs)}
                   </Label>
                 ))}
@@ -92,5 +97,5 @@ const createStyles = (palette: Palette) =>
     grow: { flexGrow: 1 },
     row: { flexDirection: 'row', borderBottomWidth: 1, borderColor: palette.divider },
     headerRow: { backgroundColor: palette.surfaceVariant },
-    cell: { padding: 6 },
+    cell: { flexGrow: 1, padding: CELL_PADDING },
   });

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { LucideIcon } from '../../theme/icons';
-import { RADII } from '../../theme/metrics';
+import { MAX_FONT_SCALES, RADII } from '../../theme/metrics';
 import type { Palette } from '../../theme/palette';
 import { useThemedStyles } from '../../theme/usePalette';
 import { Icon } from '../ui/Icon';
@@ -39,7 +39,7 @@ export function ActionTile({
         <Label
           variant="caption"
           color={isPrimary ? 'onPrimary' : 'textMuted'}
-          maxFontSizeMultiplier={1.5}
+          maxFontSizeMultiplier={MAX_FONT_SCALES.control}
         >
           {hint}
         </Label>

@@ -72,6 +72,8 @@ const createStyles = (palette: Palette) =>
     outside: { flexGrow: 1, minHeight: 24 },
     sheet: {
       flexShrink: 1,
+      borderWidth: StyleSheet.hairlineWidth,
+      borderColor: palette.divider,
       borderTopLeftRadius: 20,
       borderTopRightRadius: 20,
       backgroundColor: palette.navigationBar,

@@ -3,7 +3,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { hasReadableText } from '../../engine/review/readability';
 import { getText } from '../../i18n/getText';
 import { EyeOff, TriangleAlert } from '../../theme/icons';
-import { RADII } from '../../theme/metrics';
+import { MAX_FONT_SCALES, RADII } from '../../theme/metrics';
 import type { Palette } from '../../theme/palette';
 import { useThemedStyles } from '../../theme/usePalette';
 import type { AnalyzedPage } from '../../types/document';
@@ -11,7 +11,7 @@ import { Icon } from '../ui/Icon';
 import { Label } from '../ui/Label';
 import { Touchable } from '../ui/Touchable';
 
-const TAB_WIDTH = 68;
+const TAB_WIDTH = 76;
 
 type PageTabProps = {
   page: AnalyzedPage;
@@ -35,14 +35,14 @@ const PageTab = memo(function PageTab({ page, index, isSelected, onSelect }: Pag
         variant="captionStrong"
         color={isSelected ? 'text' : 'textMuted'}
         numberOfLines={1}
-        maxFontSizeMultiplier={1.2}
+        maxFontSizeMultiplier={MAX_FONT_SCALES.bar}
       >
         {getText('pages.number', { number: index + 1 })}
       </Label>
       <View style={styles.count}>
         {!hasReadableText(page) && <Icon icon={TriangleAlert} color="warning" size={12} />}
         <Icon icon={EyeOff} color="error" size={12} />
-        <Label variant="caption" color="error" maxFontSizeMultiplier={1.2}>
+        <Label variant="caption" color="error" maxFontSizeMultiplier={MAX_FONT_SCALES.bar}>
           {count}
         </Label>
       </View>

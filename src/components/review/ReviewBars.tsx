@@ -2,7 +2,7 @@ import type { PropsWithChildren, ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { getText } from '../../i18n/getText';
 import { Ellipsis, Eye, EyeOff, Search, SquareDashed, TextAlignStart, X } from '../../theme/icons';
-import { LAYOUT } from '../../theme/metrics';
+import { LAYOUT, MAX_FONT_SCALES } from '../../theme/metrics';
 import { usePalette } from '../../theme/usePalette';
 import type { Detection } from '../../types/detection';
 import { Badge } from '../ui/Badge';
@@ -82,10 +82,15 @@ export function SelectionBar({
     <Bar>
       <IconButton icon={X} label={getText('common.done')} onPress={onClose} />
       <View testID="selection-summary" aria-live="polite" style={LAYOUT.fill}>
-        <Label variant="label" numberOfLines={1} maxFontSizeMultiplier={1.4}>
+        <Label variant="label" numberOfLines={1} maxFontSizeMultiplier={MAX_FONT_SCALES.bar}>
           {title}
         </Label>
-        <Label variant="caption" color="textMuted" numberOfLines={1} maxFontSizeMultiplier={1.4}>
+        <Label
+          variant="caption"
+          color="textMuted"
+          numberOfLines={1}
+          maxFontSizeMultiplier={MAX_FONT_SCALES.bar}
+        >
           {hint}
         </Label>
       </View>
@@ -117,6 +122,7 @@ const styles = StyleSheet.create({
     justifyContent: 'flex-start',
     gap: 4,
     paddingLeft: 8,
+    paddingVertical: 2,
   },
   action: { paddingHorizontal: 4 },
 });

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { Text, View } from 'react-native';
+import { StyleSheet, Text, View } from 'react-native';
 import { getExcerpt, type SearchHit } from '../../engine/review/search';
 import { getText } from '../../i18n/getText';
 import { FONT_FAMILIES, LAYOUT } from '../../theme/metrics';
@@ -29,20 +29,22 @@ export function SearchHitRow({ hit, pageText, onPress }: SearchHitRowProps): Rea
         label={before + match + after}
         accessibilityHint={`${pageLabel}, ${stateText}`}
         onPress={onPress}
-        style={[LAYOUT.row, LAYOUT.padded]}
+        style={styles.hit}
       >
-        <View style={LAYOUT.fill}>
-          <Label numberOfLines={3}>
-            {before}
-            <Text style={matchStyle}>{match}</Text>
-            {after}
-          </Label>
-          <Label variant="caption" color="textMuted">
+        <Label>
+          {before}
+          <Text style={matchStyle}>{match}</Text>
+          {after}
+        </Label>
+        <View style={LAYOUT.row}>
+          <Label variant="caption" color="textMuted" style={LAYOUT.fill}>
             {pageLabel}
           </Label>
+          <Badge {...REDACTION_STATES[state]} text={stateText} />
         </View>
-        <Badge {...REDACTION_STATES[state]} text={stateText} />
       </Touchable>
     </Card>
   );
 }
+
+const styles = StyleSheet.create({ hit: { alignItems: 'stretch', gap: 4, padding: 12 } });

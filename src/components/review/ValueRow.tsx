@@ -1,10 +1,10 @@
 import { memo, type ReactElement, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { shallow } from 'zustand/shallow';
 import { joinDetails } from '../../i18n/format';
 import { getText } from '../../i18n/getText';
 import { ChevronDown, ChevronRight } from '../../theme/icons';
-import { LAYOUT } from '../../theme/metrics';
+import { LAYOUT, MAX_FONT_SCALES } from '../../theme/metrics';
 import type { Detection } from '../../types/detection';
 import { Icon } from '../ui/Icon';
 import { Label } from '../ui/Label';
@@ -23,6 +23,8 @@ type ValueRowProps = {
 
 function ValueRowView({ detections, pageIds, onChange, onReveal }: ValueRowProps): ReactElement {
   const [isExpanded, setIsExpanded] = useState(false);
+  // Beside the toggle, large text would break inside words.
+  const isStacked = useWindowDimensions().fontScale > MAX_FONT_SCALES.bar;
   const [first] = detections;
   const subject = describeValue(first);
   const times = getText('review.times', { count: detections.length });
@@ -50,18 +52,16 @@ function ValueRowView({ detections, pageIds, onChange, onReveal }: ValueRowProps
 
   return (
     <Section>
-      <View style={[LAYOUT.row, styles.summary]}>
+      <View style={[isStacked ? styles.stacked : LAYOUT.row, styles.summary]}>
         <Touchable
           label={`${subject}, ${times}`}
           aria-expanded={isExpanded}
           onPress={() => setIsExpanded(!isExpanded)}
-          style={[LAYOUT.fill, LAYOUT.row]}
+          style={[isStacked ? styles.fullWidth : LAYOUT.fill, LAYOUT.row]}
         >
           <Icon icon={isExpanded ? ChevronDown : ChevronRight} color="textHint" size={18} />
           <View style={LAYOUT.fill}>
-            <Label variant="rowTitle" numberOfLines={3}>
-              {subject}
-            </Label>
+            <Label variant="rowTitle">{subject}</Label>
             <Label variant="caption" color="textMuted">
               {joinDetails(times, first.value && first.subtype && describeValueType(first))}
             </Label>
@@ -87,6 +87,8 @@ export const ValueRow = memo(
 
 const styles = StyleSheet.create({
   summary: { paddingLeft: 8, paddingRight: 12, paddingVertical: 6 },
+  stacked: { alignItems: 'flex-end' },
+  fullWidth: { alignSelf: 'stretch' },
   occurrence: { paddingLeft: 34, paddingRight: 12 },
   link: { alignItems: 'flex-start' },
 });

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { LucideIcon } from '../../theme/icons';
-import { LAYOUT } from '../../theme/metrics';
+import { LAYOUT, MAX_FONT_SCALES } from '../../theme/metrics';
 import { type Tone, TONES } from '../../theme/palette';
 import { usePalette } from '../../theme/usePalette';
 import { Icon } from './Icon';
@@ -20,7 +20,7 @@ export function Badge({ text, tone, icon, isOutlined }: BadgeProps): ReactElemen
         variant="captionStrong"
         color={foreground}
         numberOfLines={1}
-        maxFontSizeMultiplier={1.4}
+        maxFontSizeMultiplier={MAX_FONT_SCALES.bar}
         style={LAYOUT.shrink}
       >
         {text}

@@ -1,7 +1,7 @@
 import type { PropsWithChildren, ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { type LucideIcon, TriangleAlert } from '../../theme/icons';
-import { LAYOUT, RADII } from '../../theme/metrics';
+import { LAYOUT, MAX_FONT_SCALES, RADII } from '../../theme/metrics';
 import { type Tone, TONES } from '../../theme/palette';
 import { usePalette } from '../../theme/usePalette';
 import { ButtonRow } from './ButtonRow';
@@ -26,7 +26,11 @@ export function Banner({
     >
       <View style={LAYOUT.row}>
         <Icon icon={icon} color={foreground} size={18} />
-        <Label variant="caption" style={LAYOUT.fill}>
+        <Label
+          variant="caption"
+          maxFontSizeMultiplier={MAX_FONT_SCALES.control}
+          style={LAYOUT.fill}
+        >
           {message}
         </Label>
       </View>

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import type { LucideIcon } from '../../theme/icons';
-import { LAYOUT, RADII } from '../../theme/metrics';
+import { LAYOUT, MAX_FONT_SCALES, RADII } from '../../theme/metrics';
 import type { Palette } from '../../theme/palette';
 import { useThemedStyles } from '../../theme/usePalette';
 import { Icon } from './Icon';
@@ -25,7 +25,12 @@ export function Button({ icon, variant = 'primary', ...props }: ButtonProps): Re
   return (
     <Touchable {...props} style={[LAYOUT.row, styles.button, styles[variant]]}>
       {icon && <Icon icon={icon} color={color} size={18} />}
-      <Label variant="label" color={color} style={[LAYOUT.shrink, LAYOUT.centeredText]}>
+      <Label
+        variant="label"
+        color={color}
+        maxFontSizeMultiplier={MAX_FONT_SCALES.control}
+        style={[LAYOUT.shrink, LAYOUT.centeredText]}
+      >
         {props.label}
       </Label>
     </Touchable>

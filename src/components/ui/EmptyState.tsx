@@ -1,5 +1,5 @@
 import type { PropsWithChildren, ReactElement } from 'react';
-import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { ActivityIndicator, ScrollView, StyleSheet } from 'react-native';
 import { getText } from '../../i18n/getText';
 import type { LucideIcon } from '../../theme/icons';
 import { LAYOUT } from '../../theme/metrics';
@@ -18,7 +18,7 @@ type EmptyStateProps = PropsWithChildren<{
 
 export function EmptyState({ icon, tone, title, hint, children }: EmptyStateProps): ReactElement {
   return (
-    <View style={styles.container}>
+    <ScrollView contentContainerStyle={styles.container}>
       <IconTile icon={icon} tone={tone} size={56} />
       <Label role="heading" variant="title" style={LAYOUT.centeredText}>
         {title}
@@ -27,7 +27,7 @@ export function EmptyState({ icon, tone, title, hint, children }: EmptyStateProp
         {hint}
       </Label>
       {children}
-    </View>
+    </ScrollView>
   );
 }
 

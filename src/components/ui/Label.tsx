@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { Text, type TextProps } from 'react-native';
-import { TYPOGRAPHY } from '../../theme/metrics';
+import { MAX_FONT_SCALES, TYPOGRAPHY } from '../../theme/metrics';
 import type { ColorName } from '../../theme/palette';
 import { usePalette } from '../../theme/usePalette';
 
@@ -19,7 +19,7 @@ export function Label({
   const palette = usePalette();
   return (
     <Text
-      maxFontSizeMultiplier={2}
+      maxFontSizeMultiplier={MAX_FONT_SCALES[variant === 'headline' ? 'control' : 'content']}
       {...props}
       style={[TYPOGRAPHY[variant], { color: palette[color], userSelect: 'none' }, style]}
     />

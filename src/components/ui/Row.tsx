@@ -17,7 +17,7 @@ export function Row({ icon, tone, title, hint, trailing, ...props }: RowProps): 
     <>
       {icon && <IconTile icon={icon} tone={tone} />}
       <View style={[LAYOUT.fill, styles.texts]}>
-        <Label variant="rowTitle" numberOfLines={3}>
+        <Label variant="rowTitle" numberOfLines={5}>
           {title}
         </Label>
         {hint !== undefined && (

@@ -1,11 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { getText } from '../../i18n/getText';
 import { ChevronLeft } from '../../theme/icons';
-import { LAYOUT } from '../../theme/metrics';
+import { LAYOUT, MAX_FONT_SCALES } from '../../theme/metrics';
 import type { Palette } from '../../theme/palette';
 import { useThemedStyles } from '../../theme/usePalette';
 import { IconButton } from './Button';
@@ -31,6 +31,7 @@ export function Screen({
   const styles = useThemedStyles(createStyles);
   const navigation = useNavigation();
   const insets = useSafeAreaInsets();
+  const { fontScale } = useWindowDimensions();
   const bottomInset = isTab ? 0 : insets.bottom;
   return (
     <KeyboardAvoidingView
@@ -48,15 +49,20 @@ export function Screen({
             />
           )}
           <View style={[LAYOUT.fill, isTab && styles.tabTitle]}>
-            <Label role="heading" variant="title" numberOfLines={1} maxFontSizeMultiplier={1.4}>
+            <Label
+              role="heading"
+              variant="title"
+              numberOfLines={1}
+              maxFontSizeMultiplier={MAX_FONT_SCALES.bar}
+            >
               {title}
             </Label>
             {subtitle !== undefined && (
               <Label
                 variant="caption"
                 color="textMuted"
-                numberOfLines={1}
-                maxFontSizeMultiplier={1.4}
+                numberOfLines={fontScale > 1 ? 2 : 1}
+                maxFontSizeMultiplier={MAX_FONT_SCALES.bar}
               >
                 {subtitle}
               </Label>
@@ -79,7 +85,7 @@ const createStyles = (palette: Palette) =>
       borderColor: palette.divider,
       backgroundColor: palette.navigationBar,
     },
-    header: { minHeight: 56, paddingHorizontal: 4, flexDirection: 'row', alignItems: 'center' },
+    header: { minHeight: 56, padding: 4, flexDirection: 'row', alignItems: 'center' },
     tabTitle: { paddingLeft: 12 },
     footer: {
       gap: 8,

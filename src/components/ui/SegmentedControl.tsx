@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { RADII } from '../../theme/metrics';
+import { MAX_FONT_SCALES, RADII } from '../../theme/metrics';
 import type { Palette } from '../../theme/palette';
 import { useThemedStyles } from '../../theme/usePalette';
 import { Label } from './Label';
@@ -33,7 +33,11 @@ export function SegmentedControl<T extends string>({
           onPress={() => onChange(option)}
           style={[styles.segment, option === value && styles.selected]}
         >
-          <Label variant="captionStrong" color={option === value ? 'primary' : 'textMuted'}>
+          <Label
+            maxFontSizeMultiplier={MAX_FONT_SCALES.control}
+            variant="captionStrong"
+            color={option === value ? 'primary' : 'textMuted'}
+          >
             {getOptionLabel(option)}
           </Label>
         </Touchable>

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, TextInput, type TextInputProps, View } from 'react-native';
-import { FONT_FAMILIES, RADII, TOUCH_TARGET } from '../../theme/metrics';
+import { FONT_FAMILIES, MAX_FONT_SCALES, RADII, TOUCH_TARGET } from '../../theme/metrics';
 import type { Palette } from '../../theme/palette';
 import { usePalette, useThemedStyles } from '../../theme/usePalette';
 import { Label } from './Label';
@@ -37,7 +37,7 @@ export function TextField({
         autoComplete="off"
         autoCorrect={false}
         spellCheck={false}
-        maxFontSizeMultiplier={2}
+        maxFontSizeMultiplier={MAX_FONT_SCALES.control}
         {...props}
         style={[styles.input, error !== undefined && styles.invalid, style]}
       />

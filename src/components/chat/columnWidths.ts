@@ -1,0 +1,18 @@
+import type { AnswerRun } from '../../types/chat';
+
+/** In points. It is that of a digit, so that an amount fits on one line. */
+const CHARACTER_WIDTH = 9.5;
+const MIN_LINE_LENGTH = 5;
+/** A longer cell wraps. */
+const MAX_LINE_LENGTH = 16;
+
+export function estimateColumnWidths(rows: AnswerRun[][][], fontScale: number): number[] {
+  return rows[0].map((_, columnIndex) => {
+    const lengths = rows.map((cells) =>
+      cells[columnIndex].reduce((length, run) => length + run.text.length, 0),
+    );
+    return (
+      Math.min(Math.max(...lengths, MIN_LINE_LENGTH), MAX_LINE_LENGTH) * CHARACTER_WIDTH * fontScale
+    );
+  });
+}
