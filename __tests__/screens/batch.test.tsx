@@ -1,6 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { ImportError } from '../../src/engine/import/importer';
-import { createTextFile, LETTER_FILE } from '../../test/fakeEngine';
+import { createTextFile, LETTER_FILE, LETTER_TEXT } from '../../test/fakeEngine';
+import { launchRuntime } from '../../test/launchRuntime';
 import {
   importFiles,
   openReview,
@@ -68,4 +69,44 @@ test('Discard names an approved, unsaved document and can save it first', async 
 
   await pressControls('Save all, then discard', 'Files');
   expect(await screen.findByLabelText('Letter')).toBeOnTheScreen();
+});
+
+describe('with two documents', () => {
+  let services;
+
+  beforeEach(async () => {
+    services = await renderApp();
+    await importFiles(services, LETTER_FILE, createTextFile('Memo', LETTER_TEXT));
+  });
+
+  test('a row has the number that its document gets in a chat and a ZIP', async () => {
+    await pressControls('More for Memo', 'Move up');
+    expect(screen.getByLabelText('Memo')).toHaveTextContent(/Document 1 · 1 page/);
+  });
+
+  test('the footer counts the documents that are still being redacted', async () => {
+    jest.spyOn(services.engine.recognizer, 'recognize').mockReturnValue(new Promise(() => {}));
+    await pressControls('Redact all', 'Cancel Memo');
+    expect(screen.getByText('1 document to go')).toBeOnTheScreen();
+  });
+
+  describe('after the first approval', () => {
+    beforeEach(() => pressControls('Redact all', 'Review', 'Approve', 'Review the next document'));
+
+    test('the review shows the next document’s position', () => {
+      expect(screen.getByText('2 of 2 · Ready to review')).toBeOnTheScreen();
+    });
+
+    test('the last approval leads to a chat about all documents, with their numbers', async () => {
+      await pressControls('Approve', 'Back to all documents', 'Ask AI');
+      expect(screen.getByText('Document 2 · Memo')).toBeOnTheScreen();
+    });
+  });
+});
+
+test('a document names the specialist that Redact all will use', async () => {
+  const { services, stores } = await launchRuntime();
+  stores.settings.getState().updateSettings({ specialist: 'insurance' });
+  await importFiles(await renderApp(services), LETTER_FILE);
+  expect(screen.getByLabelText('Letter')).toHaveTextContent(/1 page · Insurance/);
 });

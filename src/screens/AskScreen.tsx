@@ -1,10 +1,10 @@
 import { usePreventRemove } from '@react-navigation/native';
 import { type ReactElement, useEffect, useState } from 'react';
 import { View } from 'react-native';
+import { DocumentChips } from '../components/chat/DocumentChips';
 import { ProtectedTextList } from '../components/chat/ProtectedText';
 import { askConfirmation, showMenu } from '../components/overlay/dialogs';
 import { useEntitlement } from '../components/plans/PlanRow';
-import { Badge } from '../components/ui/Badge';
 import { IconButton } from '../components/ui/Button';
 import { Label } from '../components/ui/Label';
 import { Screen } from '../components/ui/Screen';
@@ -15,7 +15,7 @@ import type { ScreenProps } from '../navigation/routes';
 import { selectPlan, selectQuestionsLeft } from '../store/entitlementSelectors';
 import { useApp, useAppStore } from '../store/hooks';
 import { findSendBlocker } from '../store/sendBlocker';
-import { ClipboardPaste, Copy, Ellipsis, FileText, FolderLock, Route } from '../theme/icons';
+import { ClipboardPaste, Copy, Ellipsis, FolderLock, Route } from '../theme/icons';
 import { LAYOUT } from '../theme/metrics';
 import type { AskRoute } from '../types/chat';
 import { AnswerList } from './ask/AnswerList';
@@ -120,11 +120,7 @@ export function AskScreen({ navigation }: ScreenProps<'Ask'>): ReactElement | nu
           sections={session.outgoing.sections}
           header={
             <View style={LAYOUT.stack}>
-              <View style={LAYOUT.wrappingRow}>
-                {session.documents.map(({ id, title }) => (
-                  <Badge key={id} icon={FileText} text={title} tone="neutral" isOutlined />
-                ))}
-              </View>
+              <DocumentChips documents={session.documents} />
               <Label variant="caption" color="textMuted">
                 {getText('chat.outgoingHint')}
               </Label>

@@ -1,9 +1,11 @@
 import type { ReactElement, ReactNode } from 'react';
+import { View } from 'react-native';
 import { DocumentRow } from '../components/batch/DocumentRow';
 import { ReorderableList } from '../components/batch/ReorderableList';
 import { Button, IconButton } from '../components/ui/Button';
 import { ButtonRow } from '../components/ui/ButtonRow';
 import { EmptyState } from '../components/ui/EmptyState';
+import { LabeledProgressBar } from '../components/ui/ProgressBar';
 import { Screen } from '../components/ui/Screen';
 import { countPages, isReviewable, needsRedaction } from '../engine/batch/batchRules';
 import { getText } from '../i18n/getText';
@@ -11,6 +13,7 @@ import type { ScreenProps } from '../navigation/routes';
 import { selectDocuments } from '../store/batch/batchStore';
 import { useAppStore } from '../store/hooks';
 import { Ellipsis, FileUp, Layers, ScanLine, Share, ShieldCheck, Sparkles } from '../theme/icons';
+import { LAYOUT } from '../theme/metrics';
 import type { Document } from '../types/document';
 import { showBatchMenu, showDocumentMenu } from './batch/batchMenus';
 import { openCapture, redactDocuments } from './flows/batchFlows';
@@ -32,13 +35,22 @@ export function BatchScreen({ navigation }: ScreenProps<'Batch'>): ReactElement 
   function renderMainAction(): ReactNode {
     const pending = documents.filter(needsRedaction);
     const nextToReview = documents.find((document) => document.status === 'review');
-    if (documents.some((document) => document.status === 'redacting')) {
+    const redactingCount = documents.filter((document) => document.status === 'redacting').length;
+    if (redactingCount > 0) {
       return (
-        <Button
-          label={getText('batch.cancelAll')}
-          variant="secondary"
-          onPress={() => cancelRedaction(documents.map(({ id }) => id))}
-        />
+        <View style={documents.length > 1 && LAYOUT.row}>
+          {documents.length > 1 && (
+            <LabeledProgressBar
+              label={getText('batch.documentsLeft', { count: redactingCount })}
+              progress={1 - redactingCount / documents.length}
+            />
+          )}
+          <Button
+            label={getText('batch.cancelAll')}
+            variant="secondary"
+            onPress={() => cancelRedaction(documents.map(({ id }) => id))}
+          />
+        </View>
       );
     }
     if (pending.length > 0) {
@@ -115,6 +127,7 @@ export function BatchScreen({ navigation }: ScreenProps<'Batch'>): ReactElement 
           renderItem={({ item, drag, isActive }) => (
             <DocumentRow
               document={item}
+              number={documents.indexOf(item) + 1}
               isDragging={isActive}
               onDragStart={drag}
               onOpen={() => openDocument(item)}

@@ -119,7 +119,9 @@ export function CaptureScreen({ route, navigation }: ScreenProps<'Capture'>): Re
   const number = (document ? documents.indexOf(document) : documents.length) + 1;
   return (
     <CameraStep
-      title={isReceiptMode ? getText('receipts.title') : getText('capture.title', { number })}
+      title={
+        isReceiptMode ? getText('receipts.title') : getText('common.documentNumber', { number })
+      }
       pages={document?.pages ?? []}
       isTorchOn={isTorchOn}
       onToggleTorch={() => setIsTorchOn(!isTorchOn)}

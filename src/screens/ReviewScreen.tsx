@@ -15,13 +15,22 @@ import { getEqualDetections } from '../engine/review/valueGroups';
 import { joinDetails } from '../i18n/format';
 import { getText } from '../i18n/getText';
 import type { ScreenProps } from '../navigation/routes';
+import { selectDocuments } from '../store/batch/batchStore';
 import { useApp, useAppStore } from '../store/hooks';
 import { Ellipsis, EyeOff, Redo2, Undo2 } from '../theme/icons';
+import type { Document } from '../types/document';
 import { useFlow } from './flows/useFlow';
 import { ReviewFooter } from './review/ReviewFooter';
 import { showDetectionMenu, showReviewMenu } from './review/reviewMenus';
 import { useReviewedDocument } from './review/useReviewedDocument';
 import { useReviewNavigation } from './review/useReviewNavigation';
+
+function describePosition(documents: Document[], documentId: string): string | null {
+  const number = documents.findIndex(({ id }) => id === documentId) + 1;
+  return documents.length > 1
+    ? getText('review.position', { number, count: documents.length })
+    : null;
+}
 
 export function ReviewScreen(props: ScreenProps<'Review'>): ReactElement {
   const { navigation } = props;
@@ -29,6 +38,9 @@ export function ReviewScreen(props: ScreenProps<'Review'>): ReactElement {
   const runFlow = useFlow();
   const actions = useApp().stores.batch.getState();
   const history = useAppStore('batch', (state) => state.historyByDocumentId[documentId]);
+  const position = useAppStore('batch', (state) =>
+    describePosition(selectDocuments(state), documentId),
+  );
   const { document, pages } = useReviewedDocument(documentId);
   const { pageIndex, selection, setSelection, selectTapTarget, showPage, turnPage } =
     useReviewNavigation(props, pages);
@@ -110,6 +122,7 @@ export function ReviewScreen(props: ScreenProps<'Review'>): ReactElement {
     <Screen
       title={document.title}
       subtitle={joinDetails(
+        position,
         getText(`batch.status.${document.status}`),
         page.analysis.taxForm?.title,
       )}

@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { View } from 'react-native';
+import { chooseSpecialist, needsRedaction } from '../../engine/batch/batchRules';
 import { joinDetails } from '../../i18n/format';
 import { getText } from '../../i18n/getText';
 import { useAppStore } from '../../store/hooks';
@@ -9,7 +9,7 @@ import type { Document, DocumentStatus } from '../../types/document';
 import { Badge } from '../ui/Badge';
 import { Button } from '../ui/Button';
 import { Label } from '../ui/Label';
-import { ProgressBar } from '../ui/ProgressBar';
+import { LabeledProgressBar } from '../ui/ProgressBar';
 import { ReorderableRow, type ReorderableRowHandlers } from './ReorderableRow';
 
 const STATUS_TONES: Record<DocumentStatus, Tone> = {
@@ -30,29 +30,30 @@ function RedactionProgress({ document }: { document: Document }): ReactElement {
     doneCount === null
       ? getText('batch.waiting')
       : getText('batch.readingPage', { number: Math.min(doneCount + 1, count), count });
-  return (
-    <View style={[LAYOUT.fill, LAYOUT.stack]}>
-      <Label variant="caption" color="textMuted">
-        {label}
-      </Label>
-      <ProgressBar label={label} progress={(doneCount ?? 0) / count} />
-    </View>
-  );
+  return <LabeledProgressBar label={label} progress={(doneCount ?? 0) / count} />;
 }
 
 type DocumentRowProps = ReorderableRowHandlers & {
   document: Document;
+  /** The document's number in a chat and in a ZIP, where its title never appears. */
+  number: number;
   onCancel: () => void;
   onRetry: () => void;
 };
 
 export function DocumentRow({
   document,
+  number,
   onCancel,
   onRetry,
   ...handlers
 }: DocumentRowProps): ReactElement {
-  const { title, pages, status, specialist, savedFileId } = document;
+  const { title, pages, status, savedFileId } = document;
+  const specialist = useAppStore('settings', ({ settings }) =>
+    needsRedaction(document)
+      ? chooseSpecialist(document, settings.specialist)
+      : document.specialist,
+  );
   const statusText = getText(savedFileId ? 'batch.saved' : `batch.status.${status}`);
 
   function renderFooter(): ReactNode {
@@ -91,6 +92,7 @@ export function DocumentRow({
     >
       <Label variant="caption" color="textMuted">
         {joinDetails(
+          getText('common.documentNumber', { number }),
           getText('common.pageCount', { count: pages.length }),
           specialist !== 'none' && getText(`specialists.names.${specialist}`),
         )}

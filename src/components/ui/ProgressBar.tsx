@@ -1,7 +1,9 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { LAYOUT } from '../../theme/metrics';
 import type { Palette } from '../../theme/palette';
 import { useThemedStyles } from '../../theme/usePalette';
+import { Label } from './Label';
 
 /** `progress` is from 0 to 1. */
 type ProgressBarProps = { label: string; progress: number };
@@ -19,6 +21,18 @@ export function ProgressBar({ label, progress }: ProgressBarProps): ReactElement
       style={styles.track}
     >
       <View style={[styles.fill, { width: `${percent}%` }]} />
+    </View>
+  );
+}
+
+/** Fills the rest of a row. */
+export function LabeledProgressBar(props: ProgressBarProps): ReactElement {
+  return (
+    <View style={[LAYOUT.fill, LAYOUT.stack]}>
+      <Label variant="caption" color="textMuted">
+        {props.label}
+      </Label>
+      <ProgressBar {...props} />
     </View>
   );
 }

@@ -25,6 +25,7 @@ export const batch = {
   saved: 'Saved',
   waiting: 'Waiting',
   readingPage: 'Reading page {number} of {count}',
+  documentsLeft: { one: '1 document to go', other: '{count} documents to go' },
   failedHint: 'A page couldn’t be read, so this document can’t be sent or exported yet.',
   redactAll: 'Redact all',
   review: 'Review',
@@ -39,7 +40,7 @@ export const batch = {
   moveDown: 'Move down',
   documentDeleted: 'Document deleted',
   inProgressTitle: 'You have a batch in progress',
-  inProgressMessage: 'It has {summary}. Continue with it, or discard it and start a new one.',
+  inProgressMessage: '{summary}\nContinue with it, or discard it and start a new one.',
   discard: 'Discard',
   discardTitle: 'Discard this batch?',
   discardMessage: 'Its pages and your review are deleted from this phone. Saved files stay.',
@@ -86,7 +87,6 @@ export const importing = {
 };
 
 export const capture = {
-  title: 'Document {number}',
   documentTitle: 'Scan {number}, {date}',
   counter: { one: '1 page taken', other: '{count} pages taken' },
   shutter: 'Take photo',

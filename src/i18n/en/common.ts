@@ -5,6 +5,7 @@ export const common = {
   continue: 'Continue',
   delete: 'Delete',
   documentCount: { one: '1 document', other: '{count} documents' },
+  documentNumber: 'Document {number}',
   done: 'Done',
   loading: 'Loading…',
   more: 'More',

@@ -46,7 +46,9 @@ export const review = {
   previewHint: 'Exactly as the PDF will look',
   export: 'Export',
   saved: 'Saved',
+  position: '{number} of {count}',
   nextDocument: 'Review the next document',
+  allDocuments: 'Back to all documents',
 };
 
 export const search = {
