@@ -1,4 +1,6 @@
 import { screen, waitFor } from '@testing-library/react-native';
+import { FULL_FRAME } from '../../src/engine/imaging/scanner';
+import { LETTER_FILE } from '../../test/fakeEngine';
 import { pressControl, pressControls, renderApp, scanPages } from '../../test/renderApp';
 
 test('a denied camera permission offers the system settings', async () => {
@@ -33,6 +35,33 @@ test('New document keeps the next pages apart', async () => {
   await pressControl('Finish document');
 
   expect(screen.getByText('2 of 10 documents · 3 of 50 pages')).toBeOnTheScreen();
+});
+
+describe('with two photos imported as one document', () => {
+  let scanner;
+
+  beforeEach(async () => {
+    const { engine, pickers } = await renderApp();
+    scanner = engine.scanner;
+    pickers.pickPhotos = async () => [LETTER_FILE, LETTER_FILE];
+    await pressControls('Import', 'Photos as one document', 'Letter', 'Page 2');
+  });
+
+  test('Find edges crops a page to the detected corners', async () => {
+    const corners = FULL_FRAME.map(({ x, y }) => ({ x: x / 2, y: y / 2 }));
+    scanner.inspectPhoto = async () => ({ corners });
+    const renderPage = jest.spyOn(scanner, 'renderPage');
+
+    await pressControls('Find edges', 'Keep page');
+
+    await screen.findByLabelText('Scan more pages');
+    expect(renderPage.mock.calls[0][1].corners).toEqual(corners);
+  });
+
+  test('Find edges says when it finds none', async () => {
+    await pressControl('Find edges');
+    expect(await screen.findByText(/No edges were found/)).toBeOnTheScreen();
+  });
 });
 
 describe('with two receipts', () => {

@@ -18,6 +18,7 @@ import { CameraOff } from '../theme/icons';
 import { CameraStep } from './capture/CameraStep';
 import { useCameraPermission } from './capture/useCameraPermission';
 import { openBatch } from './flows/batchFlows';
+import { findEdges } from './flows/cropFlows';
 import { type FlowContext, runWithOverlay, useFlow } from './flows/useFlow';
 
 export function CaptureScreen({ route, navigation }: ScreenProps<'Capture'>): ReactElement {
@@ -111,6 +112,7 @@ export function CaptureScreen({ route, navigation }: ScreenProps<'Capture'>): Re
       <CropEditor
         subject={subject}
         rejectLabel={getText('capture.retake')}
+        onFindEdges={(onFound) => runFlow(findEdges, subject.photo, onFound)}
         onReject={() => setSubject(null)}
         onKeep={(adjustments) => runFlow(keepPage, subject.photo, adjustments)}
       />

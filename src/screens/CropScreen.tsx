@@ -8,6 +8,7 @@ import { FULL_FRAME, type PageAdjustments } from '../engine/imaging/scanner';
 import { getText } from '../i18n/getText';
 import type { ScreenProps } from '../navigation/routes';
 import { useApp } from '../store/hooks';
+import { findEdges } from './flows/cropFlows';
 import { runWithOverlay, useFlow } from './flows/useFlow';
 
 const NO_ADJUSTMENTS: PageAdjustments = { corners: FULL_FRAME, filter: 'photo', rotation: 0 };
@@ -45,6 +46,7 @@ export function CropScreen({ route, navigation }: ScreenProps<'Crop'>): ReactEle
     <CropEditor
       subject={subject}
       rejectLabel={getText('common.cancel')}
+      onFindEdges={(onFound) => runFlow(findEdges, subject.photo, onFound)}
       onReject={() => navigation.goBack()}
       onKeep={(adjustments) => runFlow(() => keepPage(adjustments))}
     />

@@ -17,6 +17,27 @@ test('each file becomes a document of its own', async () => {
   expect(getPageCounts()).toEqual([2, 1]);
 });
 
+test('with isOneDocument, the readable files become the pages of the tenth document', async () => {
+  await app.importFiles(Array(9).fill(LETTER_FILE));
+  const emptyFile = createTextFile('Empty.jpg', '');
+  await app.importFiles([emptyFile, LETTER_FILE, emptyFile, LETTER_FILE], { isOneDocument: true });
+  expect(getPageCounts()).toEqual([...Array(9).fill(1), 2]);
+});
+
+test('with isOneDocument, the fifty-first page is refused', async () => {
+  const failures = await app.importFiles(Array(51).fill(LETTER_FILE), { isOneDocument: true });
+  expect(failures).toMatchObject([{ error: { limit: 'pages' } }]);
+});
+
+test('the progress runs once over all files', async () => {
+  const values = new Set();
+  app.stores.batch.subscribe(
+    ({ importProgress }) => importProgress && values.add(importProgress.progress),
+  );
+  await app.importFiles([createLongFile(2), createLongFile(2)]);
+  expect([...values]).toEqual([0, 0.25, 0.5, 0.75]);
+});
+
 test.each([
   ['Lease.PDF', 'Lease'],
   ['Smith v. Jones', 'Smith v. Jones'],
@@ -71,7 +92,7 @@ describe('a canceled import', () => {
   beforeEach(async () => {
     release.mockClear();
     app.stores.batch.subscribe(({ importProgress, cancelImport }) => {
-      if (importProgress?.doneCount === 2) cancelImport();
+      if (importProgress?.title === 'Long' && importProgress.progress > 0.4) cancelImport();
     });
     await app.importFiles(
       [LETTER_FILE, createLongFile(5), LETTER_FILE].map((file) => ({ ...file, release })),

@@ -6,15 +6,12 @@ import { Button } from '../ui/Button';
 import { ProgressBar } from '../ui/ProgressBar';
 
 export function ImportProgressOverlay(): ReactElement {
-  const progress = useAppStore('batch', (state) => state.importProgress);
+  const status = useAppStore('batch', (state) => state.importProgress);
   const cancelImport = useAppStore('batch', (state) => state.cancelImport);
-  const message = progress ? getText('importing.progress', progress) : getText('common.loading');
+  const message = status ? getText('importing.progress', status) : getText('common.loading');
   return (
     <BusyOverlay message={message}>
-      <ProgressBar
-        label={message}
-        progress={progress ? progress.doneCount / progress.totalCount : 0}
-      />
+      <ProgressBar label={message} progress={status?.progress ?? 0} />
       <Button label={getText('common.cancel')} variant="plain" onPress={cancelImport} />
     </BusyOverlay>
   );

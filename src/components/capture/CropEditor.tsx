@@ -5,7 +5,7 @@ import { getText } from '../../i18n/getText';
 import { useApp } from '../../store/hooks';
 import { Crop, Maximize, RotateCw } from '../../theme/icons';
 import { LAYOUT } from '../../theme/metrics';
-import type { Size } from '../../types/geometry';
+import type { Quad, Size } from '../../types/geometry';
 import { Measured } from '../page/Measured';
 import { useImageUri } from '../page/useImageUri';
 import { Banner } from '../ui/Banner';
@@ -51,6 +51,8 @@ function ResultPreview({
 type CropEditorProps = {
   subject: CropSubject;
   rejectLabel: string;
+  /** Calls `onFound` if it finds the page's corners. */
+  onFindEdges: (onFound: (corners: Quad) => void) => void;
   onReject: () => void;
   onKeep: (adjustments: PageAdjustments) => void;
 };
@@ -58,6 +60,7 @@ type CropEditorProps = {
 export function CropEditor({
   subject,
   rejectLabel,
+  onFindEdges,
   onReject,
   onKeep,
 }: CropEditorProps): ReactElement {
@@ -76,11 +79,19 @@ export function CropEditor({
       title={getText('crop.title')}
       subtitle={getText(isEditingCorners ? 'crop.hint' : 'crop.result')}
       actions={
-        <IconButton
-          icon={Maximize}
-          label={getText('crop.wholePhoto')}
-          onPress={() => adjustPage({ corners: FULL_FRAME })}
-        />
+        adjustments.corners === FULL_FRAME ? (
+          <Button
+            variant="plain"
+            label={getText('crop.findEdges')}
+            onPress={() => onFindEdges((corners) => adjustPage({ corners }))}
+          />
+        ) : (
+          <IconButton
+            icon={Maximize}
+            label={getText('crop.wholePhoto')}
+            onPress={() => adjustPage({ corners: FULL_FRAME })}
+          />
+        )
       }
       footer={
         <>

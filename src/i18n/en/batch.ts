@@ -61,6 +61,9 @@ export const importing = {
   fromFiles: 'Browse files',
   fromFilesHint: 'PDF, JPEG, PNG, WebP or HEIC',
   fromPhotos: 'Photo library',
+  fromPhotosHint: 'Each photo is its own document',
+  photosAsPages: 'Photos as one document',
+  photosAsPagesHint: 'Each photo is a page',
   photoTitle: 'Photo',
   progress: 'Importing {title}',
   failedTitle: { one: '1 file wasn’t imported', other: '{count} files weren’t imported' },
@@ -107,9 +110,11 @@ export const capture = {
 
 export const crop = {
   title: 'Crop',
-  hint: 'Drag the corners to fit the page',
+  hint: 'Drag the corners to fit',
   result: 'How the page will look',
   editCorners: 'Adjust corners',
+  findEdges: 'Find edges',
+  noEdges: 'No edges were found. Drag the corners to fit the page.',
   wholePhoto: 'Keep the whole photo',
   rotate: 'Rotate',
   filter: 'Filter',

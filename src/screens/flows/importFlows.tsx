@@ -7,7 +7,8 @@ import { parsePageRange } from '../../engine/batch/pageRange';
 import { getText } from '../../i18n/getText';
 import type { PickedFile } from '../../services/pickers/pickers';
 import { selectDocuments } from '../../store/batch/batchStore';
-import { FileUp, Images } from '../../theme/icons';
+import type { ImportOptions } from '../../store/batch/importActions';
+import { FileUp, Images, Layers } from '../../theme/icons';
 import { openBatch, prepareBatch } from './batchFlows';
 import { describeError } from './errorMessages';
 import type { FlowContext } from './useFlow';
@@ -53,12 +54,12 @@ function askPageIndexes(
 async function importPickedFiles(
   context: FlowContext,
   files: PickedFile[],
-  isSample = false,
+  flags: Pick<ImportOptions, 'isSample' | 'isOneDocument'> = {},
 ): Promise<void> {
   const removeOverlay = pushOverlay(<ImportProgressOverlay />);
   const options = {
+    ...flags,
     defaultTitle: getText('importing.photoTitle'),
-    isSample,
     askPassword,
     askPageIndexes,
   };
@@ -94,7 +95,15 @@ export async function importFiles(context: FlowContext): Promise<void> {
     {
       icon: Images,
       title: getText('importing.fromPhotos'),
+      hint: getText('importing.fromPhotosHint'),
       onSelect: async () => importPickedFiles(context, await pickers.pickPhotos()),
+    },
+    {
+      icon: Layers,
+      title: getText('importing.photosAsPages'),
+      hint: getText('importing.photosAsPagesHint'),
+      onSelect: async () =>
+        importPickedFiles(context, await pickers.pickPhotos(), { isOneDocument: true }),
     },
   ]);
 }
@@ -111,5 +120,5 @@ export async function importSample(context: FlowContext): Promise<void> {
     byteCount: bytes.length,
     readBytes: async () => bytes,
   };
-  await importPickedFiles(context, [file], true);
+  await importPickedFiles(context, [file], { isSample: true });
 }

@@ -9,7 +9,8 @@ import type { NoticeListener } from '../notices';
 import type { SpecialistState } from '../specialistStore';
 import type { ValueListState } from '../valueListStore';
 
-export type ImportProgress = { title: string; doneCount: number; totalCount: number };
+/** `title` is that of the current file. `progress` is from 0 to 1, over all files. */
+export type ImportProgress = { title: string; progress: number };
 
 export type EditHistory = { undoStack: DetectionEdit[]; redoStack: DetectionEdit[] };
 

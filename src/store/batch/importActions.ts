@@ -3,6 +3,7 @@ import {
   countPages,
   createDocument,
   getAnalyzedPages,
+  replacePages,
 } from '../../engine/batch/batchRules';
 import { ImportError, type SourceDocument } from '../../engine/import/importer';
 import { MAX_BATCH_PAGES, MAX_FILE_BYTES } from '../../engine/limits';
@@ -17,14 +18,25 @@ import { applyBatchEdit, findUncoveredValues } from './batchDetections';
 export type ImportOptions = {
   defaultTitle: string;
   isSample?: boolean;
+  /** Makes the files the pages of one new document, as scanning them would. */
+  isOneDocument?: boolean;
   askPassword(fileName: string, isRetry: boolean): Promise<string | null>;
   askPageIndexes(fileName: string, pageCount: number, maxCount: number): Promise<number[] | null>;
 };
 
 export type ImportFailure = { fileName: string; error: unknown };
 
+type FileImport = {
+  file: PickedFile;
+  fileName: string;
+  /** The document that takes the file's pages. Without it, the file becomes a new document. */
+  targetId: string | undefined;
+  /** `progress` is from 0 to 1, within the file. */
+  onProgress(title: string, progress: number): void;
+};
+
 export type ImportActions = {
-  /** Each file becomes one document. A failure affects only its own file. */
+  /** By default each file becomes one document. A failure affects only its own file. */
   importFiles(files: PickedFile[], options: ImportOptions): Promise<ImportFailure[]>;
   cancelImport(): void;
   /** Adds a copy of a saved file, ready for review and already counted. Resolves to its id. */
@@ -70,24 +82,23 @@ export function createImportActions(context: BatchContext): ImportActions {
     return pageIndexes;
   }
 
+  /** Resolves to the id of the document that has the file's pages. */
   async function importFile(
-    file: PickedFile,
-    fileName: string,
+    { file, fileName, targetId, onProgress }: FileImport,
     options: ImportOptions,
     signal: AbortSignal,
-  ): Promise<void> {
-    assertBatchCapacity(getDocuments(), { documentCount: 1, pageCount: 1 });
+  ): Promise<string> {
+    assertBatchCapacity(getDocuments(), { documentCount: targetId ? 0 : 1, pageCount: 1 });
     if (file.byteCount > MAX_FILE_BYTES) throw new ImportError('size-limit');
     const title = fileName.replace(/(?!^)\.(?:pdf|jpe?g|png|webp|hei[cf])$/i, '');
-    context.setState({ importProgress: { title, doneCount: 0, totalCount: 1 } });
+    onProgress(title, 0);
     const bytes = await file.readBytes();
     const source = await openSource(bytes, (isRetry) => options.askPassword(fileName, isRetry));
     const pages: Page[] = [];
     try {
       const pageIndexes = await choosePageIndexes(fileName, source.pageCount, options);
       for (const pageIndex of pageIndexes) {
-        const importProgress = { title, doneCount: pages.length, totalCount: pageIndexes.length };
-        context.setState({ importProgress });
+        onProgress(title, pages.length / pageIndexes.length);
         await yieldToEventLoop(signal);
         pages.push(await context.storePage(await source.renderPage(pageIndex)));
       }
@@ -95,6 +106,12 @@ export function createImportActions(context: BatchContext): ImportActions {
       await source.close();
     }
 
+    if (targetId) {
+      context.updateDocument(targetId, (target) =>
+        replacePages(target, [...target.pages, ...pages]),
+      );
+      return targetId;
+    }
     const document = { ...createDocument(createId(), title, pages), isSample: !!options.isSample };
     if (source.format === 'pdf' && pages.length === source.pageCount) {
       await repository.writeSource(document.id, bytes);
@@ -102,6 +119,7 @@ export function createImportActions(context: BatchContext): ImportActions {
     }
     await yieldToEventLoop(signal);
     appendDocument(document);
+    return document.id;
   }
 
   async function copySavedPage(
@@ -127,10 +145,17 @@ export function createImportActions(context: BatchContext): ImportActions {
       abortController = new AbortController();
       const { signal } = abortController;
       const failures: ImportFailure[] = [];
-      for (const file of files) {
+      let targetId: string | undefined;
+      for (const [index, file] of files.entries()) {
         const fileName = file.name ?? options.defaultTitle;
+        const onProgress = (title: string, progress: number): void =>
+          context.setState({
+            importProgress: { title, progress: (index + progress) / files.length },
+          });
         try {
-          if (!signal.aborted) await importFile(file, fileName, options, signal);
+          if (signal.aborted) continue;
+          const id = await importFile({ file, fileName, targetId, onProgress }, options, signal);
+          if (options.isOneDocument) targetId = id;
         } catch (error) {
           if (!signal.aborted) failures.push({ fileName, error });
         } finally {
