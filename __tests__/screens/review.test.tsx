@@ -7,6 +7,7 @@ import {
   openReview,
   pressControls,
   renderApp,
+  typeText,
 } from '../../test/renderApp';
 
 test('two quick taps on Approve count once', async () => {
@@ -28,6 +29,41 @@ test('a page with no readable text asks for a look before Approve', async () => 
 
   expect(screen.getByText(/No readable text on this page/)).toBeOnTheScreen();
   expect(screen.getByLabelText('Approve')).toBeOnTheScreen();
+});
+
+describe('with three pages', () => {
+  let services;
+
+  beforeEach(async () => {
+    services = await renderApp();
+    await openReview(
+      services,
+      createTextFile('Lease', LETTER_TEXT, LETTER_TEXT, 'The rent is due monthly'),
+    );
+  });
+
+  test('the search keeps its query after a match was opened', async () => {
+    await pressControls('Search');
+    await typeText('Word or number', 'rent');
+    await pressControls(/^The rent is due/, 'Done', 'Search');
+    expect(screen.getByLabelText('Word or number')).toHaveDisplayValue('rent');
+  });
+
+  test.each([
+    ['3', 'Page 3 of 3'],
+    ['4', 'Type a number from 1 to 3.'],
+  ])('going to page %s of the export preview shows %j', async (number, expectedText) => {
+    await pressControls('More', 'Preview export', 'Page 1 of 3');
+    await typeText('Page number', number);
+    await pressControls('Open');
+    expect(screen.getByText(expectedText)).toBeOnTheScreen();
+  });
+
+  test.each(['Export redacted', 'Save to Files'])('%s shows its progress', async (label) => {
+    services.engine.loadTypeface = () => new Promise(() => {});
+    await pressControls('Approve', label);
+    expect(await screen.findByLabelText('Page 1 of 3')).toHaveAccessibilityValue({ now: 33 });
+  });
 });
 
 test.each([

@@ -17,9 +17,10 @@ export type StackParameters = {
   Pages: { documentId: string };
   Crop: { documentId: string; pageIndex: number };
   Receipts: undefined;
-  Review: { documentId: string; pageIndex?: number; selection?: ReviewSelection };
+  /** `query` is the search that led here, with which Search opens again. */
+  Review: { documentId: string; pageIndex?: number; selection?: ReviewSelection; query?: string };
   Values: { documentId: string };
-  Search: { documentId: string };
+  Search: { documentId: string; query?: string };
   ExportPreview: { documentId: string; pageIndex: number };
   Ask: undefined;
   SavedFile: { fileId: string };

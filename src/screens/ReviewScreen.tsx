@@ -34,7 +34,7 @@ function describePosition(documents: Document[], documentId: string): string | n
 
 export function ReviewScreen(props: ScreenProps<'Review'>): ReactElement {
   const { navigation } = props;
-  const { documentId } = props.route.params;
+  const { documentId, query } = props.route.params;
   const runFlow = useFlow();
   const actions = useApp().stores.batch.getState();
   const history = useAppStore('batch', (state) => state.historyByDocumentId[documentId]);
@@ -111,7 +111,7 @@ export function ReviewScreen(props: ScreenProps<'Review'>): ReactElement {
         detections={pages.flatMap(({ detections }) => detections)}
         isTextVisible={isTextVisible}
         onOpenValues={() => navigation.navigate('Values', { documentId })}
-        onOpenSearch={() => navigation.navigate('Search', { documentId })}
+        onOpenSearch={() => navigation.navigate('Search', { documentId, query })}
         onStartDrawing={() => setIsDrawing(true)}
         onToggleText={() => setIsTextVisible(!isTextVisible)}
       />

@@ -17,7 +17,7 @@ export function SearchScreen({ route, navigation }: ScreenProps<'Search'>): Reac
   const { documentId } = route.params;
   const { document, pages } = useReviewedDocument(documentId);
   const addCovers = useAppStore('batch', (state) => state.addCovers);
-  const [query, setQuery] = useState('');
+  const [query, setQuery] = useState(route.params.query ?? '');
   const deferredQuery = useDeferredValue(query);
   const hits = useMemo(() => searchPages(pages, deferredQuery), [pages, deferredQuery]);
   const uncoveredHits = hits.filter((hit) => !hit.isCovered);
@@ -28,7 +28,9 @@ export function SearchScreen({ route, navigation }: ScreenProps<'Search'>): Reac
       <SearchHitRow
         hit={hit}
         pageText={pages[pageIndex].analysis.pageText.text}
-        onPress={() => navigation.popTo('Review', { documentId, pageIndex, selection: { span } })}
+        onPress={() =>
+          navigation.popTo('Review', { documentId, pageIndex, selection: { span }, query })
+        }
       />
     );
   }
@@ -50,8 +52,9 @@ export function SearchScreen({ route, navigation }: ScreenProps<'Search'>): Reac
     >
       <View style={LAYOUT.pinned}>
         <TextField
-          autoFocus
+          autoFocus={!route.params.query}
           isCompact
+          selectTextOnFocus
           label={getText('search.label')}
           autoCapitalize="none"
           returnKeyType="search"

@@ -11,7 +11,7 @@ export type SavedFileState = {
   entries: SavedFileEntry[] | null;
   loadEntries(): Promise<void>;
   /** Saves an approved document of the batch, unless Files already has it as it is. */
-  saveDocument(documentId: string): Promise<void>;
+  saveDocument(documentId: string, onPage?: () => void): Promise<void>;
   loadFile(id: string): Promise<SavedFile>;
   readPdf(id: string, kind: SavedPdfKind): Promise<Uint8Array>;
   renderPage(file: SavedFile, pageIndex: number, kind: SavedPdfKind): Promise<Uint8Array>;
@@ -44,7 +44,7 @@ export function createSavedFileStore({
   return createStore<SavedFileState>()((set, get) => ({
     entries: null,
     loadEntries: async () => set({ entries: sortByNewest(await repository.listFiles()) }),
-    async saveDocument(documentId) {
+    async saveDocument(documentId, onPage) {
       const batch = batchStore.getState();
       const { title, specialist, savedFileId } = batch.getDocument(documentId);
       if (savedFileId) return;
@@ -53,7 +53,9 @@ export function createSavedFileStore({
       const savedAt = new Date().toISOString();
       const summary = { id, title, savedAt, pageCount: content.pages.length, specialist };
       await repository.saveFile({ ...content, summary }, BATCH_DIRECTORY, (kind) =>
-        kind === 'original' ? batch.buildOriginalPdf(documentId) : batch.buildRedactedPdf(content),
+        kind === 'original'
+          ? batch.buildOriginalPdf(documentId)
+          : batch.buildRedactedPdf(content, onPage),
       );
       batch.linkSavedFile(documentId, content.pages, id);
       const { entries } = get();

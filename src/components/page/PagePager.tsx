@@ -1,11 +1,12 @@
 import { type ReactElement, useCallback } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { parsePageRange } from '../../engine/batch/pageRange';
 import { getText } from '../../i18n/getText';
 import { ChevronLeft, ChevronRight } from '../../theme/icons';
 import { LAYOUT } from '../../theme/metrics';
 import type { Size } from '../../types/geometry';
-import { IconButton } from '../ui/Button';
-import { Label } from '../ui/Label';
+import { askText } from '../overlay/textPrompt';
+import { Button, IconButton } from '../ui/Button';
 import type { AsyncValue } from '../ui/useAsyncValue';
 import { Measured } from './Measured';
 import { usePageZoom } from './usePageZoom';
@@ -21,6 +22,20 @@ type ReadOnlyPageProps = {
 function ReadOnlyPage({ viewport, page, imageUri, onSwipe }: ReadOnlyPageProps): ReactElement {
   const zoom = usePageZoom(viewport, page, onSwipe);
   return <ZoomedPage zoom={zoom} gesture={zoom.gesture} imageUri={imageUri} />;
+}
+
+function askPageIndex(count: number): Promise<number | null> {
+  return askText<number>({
+    title: getText('pages.goTo'),
+    field: { label: getText('pages.numberLabel'), keyboardType: 'number-pad' },
+    confirmLabel: getText('common.open'),
+    parseInput(text) {
+      const result = parsePageRange(text, count, 1);
+      return 'error' in result
+        ? { error: getText('pages.outOfRange', { count }) }
+        : { value: result.pageIndexes[0] };
+    },
+  });
 }
 
 type PagePagerProps = {
@@ -64,9 +79,13 @@ export function PagePager({
             disabled={pageIndex === 0}
             onPress={() => turnPage(-1)}
           />
-          <Label aria-live="polite" variant="captionStrong" color="textMuted">
-            {getText('common.pageOf', { number: pageIndex + 1, count: pages.length })}
-          </Label>
+          <Button
+            label={getText('common.pageOf', { number: pageIndex + 1, count: pages.length })}
+            accessibilityHint={getText('pages.goTo')}
+            aria-live="polite"
+            variant="plain"
+            onPress={async () => onChangePage((await askPageIndex(pages.length)) ?? pageIndex)}
+          />
           <IconButton
             icon={ChevronRight}
             label={getText('common.nextPage')}

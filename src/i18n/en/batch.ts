@@ -51,6 +51,9 @@ export const batch = {
 
 export const pages = {
   number: 'Page {number}',
+  goTo: 'Go to a page',
+  numberLabel: 'Page number',
+  outOfRange: 'Type a number from 1 to {count}.',
   add: 'Scan more pages',
   deleted: 'Page deleted',
   emptyHint: 'It had no pages left. Go back to the batch.',

@@ -1,11 +1,13 @@
 import { askConfirmation, showMenu, showMessage } from '../../components/overlay/dialogs';
 import { showToast } from '../../components/overlay/toasts';
+import { countPages } from '../../engine/batch/batchRules';
 import { buildRedactedZip } from '../../engine/export/redactedZip';
 import { joinSections } from '../../engine/placeholders/protectText';
 import { getText } from '../../i18n/getText';
 import { Files, FileText } from '../../theme/icons';
 import type { Document } from '../../types/document';
 import { ensureApproved } from './approvalFlows';
+import { runWithPageProgress } from './pageProgress';
 import { type FlowContext, runWithOverlay } from './useFlow';
 
 export function confirmOriginalAccess(action: 'open' | 'export'): Promise<boolean> {
@@ -28,11 +30,11 @@ export async function ensureCopyAllowed({ stores }: FlowContext): Promise<boolea
 }
 
 function buildRedactedPdfs({ stores }: FlowContext, documents: Document[]): Promise<Uint8Array[]> {
-  return runWithOverlay('exporting.building', async () => {
+  return runWithPageProgress('exporting.building', countPages(documents), async (onPage) => {
     const batch = stores.batch.getState();
     const pdfs: Uint8Array[] = [];
     for (const document of batch.protectApprovedDocuments(documents.map(({ id }) => id))) {
-      pdfs.push(await batch.buildRedactedPdf(document));
+      pdfs.push(await batch.buildRedactedPdf(document, onPage));
     }
     return pdfs;
   });
@@ -91,8 +93,9 @@ export async function exportOriginals(
 /** Resolves to whether every document is now in Files. */
 export async function saveDocuments(context: FlowContext, documents: Document[]): Promise<boolean> {
   if (!(await ensureApproved(context, documents))) return false;
-  await runWithOverlay('exporting.saving', async () => {
-    for (const { id } of documents) await context.stores.savedFiles.getState().saveDocument(id);
+  const { saveDocument } = context.stores.savedFiles.getState();
+  await runWithPageProgress('exporting.saving', countPages(documents), async (onPage) => {
+    for (const { id } of documents) await saveDocument(id, onPage);
   });
   showToast(getText('exporting.saved'));
   return true;

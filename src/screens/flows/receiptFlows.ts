@@ -5,7 +5,8 @@ import { getText } from '../../i18n/getText';
 import type { ExportFile } from '../../services/share/sharing';
 import { selectDocuments } from '../../store/batch/batchStore';
 import { confirmOriginalAccess } from './outputFlows';
-import { type FlowContext, runWithOverlay } from './useFlow';
+import { runWithPageProgress } from './pageProgress';
+import type { FlowContext } from './useFlow';
 
 /** Receipts are originals, so a batch's first export shows the warning. */
 async function confirmReceiptExport({ stores }: FlowContext): Promise<boolean> {
@@ -38,8 +39,9 @@ export async function saveReceipts(context: FlowContext, pageIndexes: number[]):
     if (opensSettings) await system.openAppSettings();
     return;
   }
-  await runWithOverlay('receipts.saving', async () => {
+  await runWithPageProgress('receipts.saving', pageIndexes.length, async (onPage) => {
     for (const pageIndex of pageIndexes) {
+      onPage();
       await sharing.saveToPhotos(await buildReceiptFile(context, pageIndex));
       await yieldToEventLoop();
     }

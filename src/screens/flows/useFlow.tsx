@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useCallback, useRef } from 'react';
+import { type ReactElement, useCallback, useRef } from 'react';
 import { BusyOverlay } from '../../components/overlay/BusyOverlay';
 import { pushOverlay } from '../../components/overlay/overlayStack';
 import { yieldToEventLoop } from '../../engine/runtime/scheduling';
@@ -41,8 +41,11 @@ export function useFlow(): FlowRunner {
 export async function runWithOverlay<T>(
   messageKey: TextKey,
   task: () => T | Promise<T>,
+  content?: ReactElement,
 ): Promise<T> {
-  const removeOverlay = pushOverlay(<BusyOverlay message={getText(messageKey)} />);
+  const removeOverlay = pushOverlay(
+    <BusyOverlay message={getText(messageKey)}>{content}</BusyOverlay>,
+  );
   try {
     await yieldToEventLoop();
     return await task();

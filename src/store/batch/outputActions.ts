@@ -15,7 +15,7 @@ export type ProtectedDocument = Omit<SavedFile, 'summary'>;
 export type OutputActions = {
   /** Throws unless every document is approved. Equal values share a placeholder across them. */
   protectApprovedDocuments(documentIds: string[]): ProtectedDocument[];
-  buildRedactedPdf(document: ProtectedDocument): Promise<Uint8Array>;
+  buildRedactedPdf(document: ProtectedDocument, onPage?: () => void): Promise<Uint8Array>;
   buildOriginalPdf(documentId: string): Promise<Uint8Array>;
   buildPageJpeg(pageId: string): Promise<Uint8Array>;
   /** Returns the very JPEG that the document's redacted PDF would hold. */
@@ -49,8 +49,11 @@ export function createOutputActions(context: BatchContext): OutputActions {
       if (unapproved) throw new Error(`Document "${unapproved.id}" is not approved`);
       return protectBatchDocuments(documents);
     },
-    buildRedactedPdf: ({ pages, sections }) =>
-      buildRedactedPdf(engine, pages, sections, repository.readImage),
+    buildRedactedPdf: ({ pages, sections }, onPage) =>
+      buildRedactedPdf(engine, pages, sections, (pageId) => {
+        onPage?.();
+        return repository.readImage(pageId);
+      }),
     buildOriginalPdf(documentId) {
       const document = getDocument(documentId);
       return isSourceUnchanged(document)
