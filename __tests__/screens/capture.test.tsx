@@ -79,6 +79,17 @@ describe('with two receipts', () => {
     await waitFor(() => expect(services.savedPhotos).toHaveLength(2));
   });
 
+  test('after Save all, removing the receipts ends the batch', async () => {
+    await pressControls('Save all', 'Export anyway', 'Remove from Inkover');
+    expect(await screen.findByText('Cover first, then ask')).toBeOnTheScreen();
+  });
+
+  test('saving one receipt does not offer to remove both', async () => {
+    await pressControls('Save to photos', 'Export anyway');
+    await screen.findByText('Saved to photos');
+    expect(screen.queryByLabelText('Remove from Inkover')).not.toBeOnTheScreen();
+  });
+
   test('a denied photo permission shows a message', async () => {
     services.sharing.requestPhotoPermission = async () => false;
     await pressControls('Save all', 'Export anyway');

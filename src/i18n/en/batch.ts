@@ -146,6 +146,9 @@ export const receipts = {
   share: 'Share as JPG',
   saving: 'Saving to photos…',
   saved: { one: 'Saved to photos', other: '{count} receipts saved to photos' },
+  removeMessage: 'Remove Inkover’s copies, so that no receipt is saved twice next time.',
+  remove: 'Remove from Inkover',
+  keep: 'Keep here too',
   permissionTitle: 'Allow saving to photos',
   permissionMessage:
     'Inkover can’t add to your photo library. Allow it in Settings, or use Share as JPG.',

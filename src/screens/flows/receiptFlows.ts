@@ -1,5 +1,6 @@
-import { askConfirmation } from '../../components/overlay/dialogs';
+import { askChoice, askConfirmation } from '../../components/overlay/dialogs';
 import { showToast } from '../../components/overlay/toasts';
+import { countPages } from '../../engine/batch/batchRules';
 import { yieldToEventLoop } from '../../engine/runtime/scheduling';
 import { getText } from '../../i18n/getText';
 import type { ExportFile } from '../../services/share/sharing';
@@ -27,6 +28,18 @@ export async function shareReceipt(context: FlowContext, pageIndex: number): Pro
   await context.services.sharing.shareFile(await buildReceiptFile(context, pageIndex));
 }
 
+async function offerRemoval({ stores, navigation }: FlowContext, title: string): Promise<void> {
+  const choice = await askChoice({
+    title,
+    message: getText('receipts.removeMessage'),
+    choices: [{ value: 'remove', label: getText('receipts.remove') }],
+    dismissLabel: getText('receipts.keep'),
+  });
+  if (!choice) return;
+  await stores.batch.getState().discardBatch();
+  navigation.goBack();
+}
+
 export async function saveReceipts(context: FlowContext, pageIndexes: number[]): Promise<void> {
   const { sharing, system } = context.services;
   if (!(await confirmReceiptExport(context))) return;
@@ -46,5 +59,8 @@ export async function saveReceipts(context: FlowContext, pageIndexes: number[]):
       await yieldToEventLoop();
     }
   });
-  showToast(getText('receipts.saved', { count: pageIndexes.length }));
+  const message = getText('receipts.saved', { count: pageIndexes.length });
+  if (pageIndexes.length < countPages(selectDocuments(context.stores.batch.getState())))
+    showToast(message);
+  else await offerRemoval(context, message);
 }
