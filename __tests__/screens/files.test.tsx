@@ -34,6 +34,12 @@ test('selected files start one chat, with shared placeholders', async () => {
   expect(getPreviewText()).toMatch(/\[NAME_2\] owes[^]*\[NAME_2\] leads/);
 });
 
+test('Select all takes only the files that the search shows', async () => {
+  await typeText('Search titles', 'memo');
+  await pressControls('Select', 'Select all');
+  expect(screen.getByText('1 selected')).toBeOnTheScreen();
+});
+
 test('a deleted file leaves the list', async () => {
   await pressControls('Letter', 'More', 'Delete', 'Delete');
   await screen.findByLabelText('Café memo');

@@ -56,6 +56,10 @@ export function FilesScreen(): ReactElement {
     [],
   );
 
+  function selectVisibleFiles(): void {
+    setSelectedIds(visibleEntries.filter(({ summary }) => summary).map(({ id }) => id));
+  }
+
   async function deleteSelection(context: FlowContext, ids: string[]): Promise<void> {
     if (await deleteFiles(context, ids)) setSelectedIds(null);
   }
@@ -113,11 +117,21 @@ export function FilesScreen(): ReactElement {
       }
       actions={
         hasFiles && (
-          <Button
-            label={getText(selectedIds ? 'common.done' : 'files.select')}
-            variant="plain"
-            onPress={() => setSelectedIds(selectedIds ? null : [])}
-          />
+          <>
+            {selectedIds && (
+              <Button
+                label={getText('files.all')}
+                aria-label={getText('files.selectAll')}
+                variant="plain"
+                onPress={selectVisibleFiles}
+              />
+            )}
+            <Button
+              label={getText(selectedIds ? 'common.done' : 'files.select')}
+              variant="plain"
+              onPress={() => setSelectedIds(selectedIds ? null : [])}
+            />
+          </>
         )
       }
       footer={

@@ -6,6 +6,8 @@ export const files = {
   search: 'Search titles',
   noHitsHint: 'No title has these words.',
   select: 'Select',
+  all: 'All',
+  selectAll: 'Select all',
   selectedCount: '{count} selected',
   newChat: 'New chat',
   opening: 'Opening…',
