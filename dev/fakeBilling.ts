@@ -7,7 +7,6 @@ export const FAKE_BILLING_MODES = ['confirm', 'cancel', 'fail'] as const;
 export type FakeBillingMode = (typeof FAKE_BILLING_MODES)[number];
 
 export interface FakeBilling extends Billing {
-  getMode(): FakeBillingMode;
   setMode(mode: FakeBillingMode): void;
   /** Completes a purchase outside the app, as a deferred payment does. */
   emitPurchase(plan: PaidPlan): Promise<void>;
@@ -35,7 +34,6 @@ export function createFakeBilling({ storage, createId }: Dependencies): FakeBill
   }
 
   return {
-    getMode: () => mode,
     setMode: (value) => void (mode = value),
     async purchase(plan) {
       if (mode !== 'confirm') throw new BillingError(mode === 'cancel' ? 'canceled' : 'failed');

@@ -22,7 +22,6 @@ export interface FakeRelay {
   connectLiveUpdates: ConnectLiveUpdates;
   requests: FakeRequest[];
   sockets: ReadonlySet<LiveUpdateOptions>;
-  getMode(): FakeRelayMode;
   setMode(mode: FakeRelayMode): void;
   /** Changes the subscription, also before a purchase, and sends it to the connected sockets. */
   updateEntitlement(changes: Partial<Schemas['Entitlement']>): void;
@@ -32,7 +31,7 @@ export interface FakeRelay {
 const PERIOD_MS = 30 * 24 * 60 * 60 * 1000;
 const TOKENS: Schemas['Session'] = { token: 'fake-token', refreshToken: 'fake-refresh-token' };
 
-export function createFakeRelay({ latencyMs = 0 } = {}): FakeRelay {
+export function createFakeRelay(): FakeRelay {
   const requests: FakeRequest[] = [];
   const sockets = new Set<LiveUpdateOptions>();
   const filesByPath = new Map<string, { release: Schemas['Specialist']; content: Uint8Array }>();
@@ -104,7 +103,6 @@ export function createFakeRelay({ latencyMs = 0 } = {}): FakeRelay {
         body: JSON.parse(String(body ?? '{}')),
       };
       requests.push(request);
-      if (latencyMs > 0) await new Promise((resolve) => setTimeout(resolve, latencyMs));
       if (signal?.aborted) throw new Error('The request was aborted');
       return routeRequest(request);
     },
@@ -112,7 +110,6 @@ export function createFakeRelay({ latencyMs = 0 } = {}): FakeRelay {
       sockets.add(options);
       return () => void sockets.delete(options);
     },
-    getMode: () => mode,
     setMode: (value) => void (mode = value),
     updateEntitlement(changes) {
       Object.assign(entitlement, changes);

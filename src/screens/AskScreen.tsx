@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { DocumentChips } from '../components/chat/DocumentChips';
 import { ProtectedTextList } from '../components/chat/ProtectedText';
 import { askConfirmation, showMenu } from '../components/overlay/dialogs';
-import { useEntitlement } from '../components/plans/PlanRow';
+import { useEntitlement } from '../components/plans/useEntitlement';
 import { IconButton } from '../components/ui/Button';
 import { Label } from '../components/ui/Label';
 import { Screen } from '../components/ui/Screen';

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { ScrollView } from 'react-native';
 import { PlanCard } from '../components/plans/PlanCard';
-import { useEntitlement } from '../components/plans/PlanRow';
+import { useEntitlement } from '../components/plans/useEntitlement';
 import { Banner } from '../components/ui/Banner';
 import { Button } from '../components/ui/Button';
 import { Label } from '../components/ui/Label';

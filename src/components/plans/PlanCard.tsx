@@ -11,7 +11,7 @@ import { Button } from '../ui/Button';
 import { Icon } from '../ui/Icon';
 import { Label } from '../ui/Label';
 import { Card } from '../ui/Section';
-import { describeAllowance } from './PlanRow';
+import { describeAllowance } from './describeAllowance';
 
 type PlanCardProps = { plan: Plan; entitlement: Entitlement; onBuy: (plan: PaidPlan) => void };
 

@@ -1,37 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { formatDay, joinDetails } from '../../i18n/format';
+import { joinDetails } from '../../i18n/format';
 import { getText } from '../../i18n/getText';
 import type { Navigation } from '../../navigation/routes';
-import {
-  selectFreeDocumentsLeft,
-  selectPlan,
-  selectQuestionsLeft,
-  selectResetsAt,
-  selectStatus,
-} from '../../store/entitlementSelectors';
-import { useAppStore } from '../../store/hooks';
+import { selectPlan, selectStatus } from '../../store/entitlementSelectors';
 import { BadgeCheck, Gift } from '../../theme/icons';
-import type { Entitlement } from '../../types/entitlement';
 import { Row } from '../ui/Row';
-import { useAppStateStatus } from '../ui/useAppStateStatus';
-
-export function describeAllowance(entitlement: Entitlement): string {
-  if (selectPlan(entitlement) === 'free') {
-    return getText('plans.documentsLeft', { count: selectFreeDocumentsLeft(entitlement) });
-  }
-  const resetsAt = selectResetsAt(entitlement);
-  return joinDetails(
-    getText('plans.questionsLeft', { count: selectQuestionsLeft(entitlement) }),
-    resetsAt && getText('plans.resets', { date: formatDay(resetsAt) }),
-  );
-}
-
-/** Also updates on a return to the foreground, since a period can end while the app is away. */
-export function useEntitlement(): Entitlement {
-  useAppStateStatus();
-  return useAppStore('entitlement', (state) => state);
-}
+import { describeAllowance } from './describeAllowance';
+import { useEntitlement } from './useEntitlement';
 
 export function PlanRow(): ReactElement {
   const navigation = useNavigation<Navigation>();
