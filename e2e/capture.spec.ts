@@ -32,3 +32,15 @@ test('two scanned and cropped documents are exported as one ZIP of redacted PDFs
   const invoiceText = await recognizePdf(engine, entries['redacted-2.pdf']);
   expect(findValues(invoiceText, ['Haddad', 'Juniper', '138.00'])).toEqual(['138.00']);
 });
+
+test('a quick drag reorders the documents', async ({ app, page }) => {
+  await app.pressButtons('Scan', 'Take photo', 'Keep page', 'New document');
+  await app.pressButtons('Take photo', 'Keep page', 'Finish document');
+  const handle = page.getByTestId('drag-handle').last();
+  await handle.hover();
+  const { x, y } = (await handle.boundingBox())!;
+
+  await app.dragPointer({ x: x + 20, y: y + 80 }, { x: x + 20, y: y - 120 }, 400);
+
+  await expect(page.getByTestId('reorderable-row')).toContainText(['Scan 2', 'Scan 1']);
+});

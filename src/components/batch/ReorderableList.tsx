@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import DraggableFlatList, { type RenderItem } from 'react-native-draggable-flatlist';
 import { getText } from '../../i18n/getText';
@@ -14,13 +14,18 @@ export function ReorderableList<T extends { id: string }>({
   renderItem,
   onMove,
 }: ReorderableListProps<T>): ReactElement {
+  const [isDragging, setIsDragging] = useState(false);
+  // The list passes this on to its scroll gesture, which would otherwise cancel a quick drag.
+  const scrollGestureProps = { enabled: !isDragging };
   return (
     <DraggableFlatList
+      {...scrollGestureProps}
       data={items}
       keyExtractor={(item) => item.id}
       renderItem={renderItem}
+      onDragBegin={() => setIsDragging(true)}
+      onRelease={() => setIsDragging(false)}
       onDragEnd={({ from, to }) => from !== to && onMove(from, to)}
-      activationDistance={8}
       containerStyle={LAYOUT.fill}
       contentContainerStyle={styles.content}
     />
