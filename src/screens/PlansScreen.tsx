@@ -3,7 +3,6 @@ import { ScrollView } from 'react-native';
 import { PlanCard } from '../components/plans/PlanCard';
 import { useEntitlement } from '../components/plans/useEntitlement';
 import { Banner } from '../components/ui/Banner';
-import { Button } from '../components/ui/Button';
 import { Label } from '../components/ui/Label';
 import { Row } from '../components/ui/Row';
 import { Screen } from '../components/ui/Screen';
@@ -24,21 +23,13 @@ export function PlansScreen(): ReactElement {
       <ScrollView contentContainerStyle={[LAYOUT.list, { gap: 12 }]}>
         <Label color="textMuted">{getText('plans.intro')}</Label>
         {status === 'expired' && <Banner message={getText('plans.statusMessages.expired')} />}
-        {status === 'pending' && (
-          <Banner message={getText('plans.statusMessages.pending')}>
-            <Button
-              label={getText('plans.checkAgain')}
-              variant="secondary"
-              onPress={() => runFlow(retryVerification)}
-            />
-          </Banner>
-        )}
         {(['free', 'personal', 'pro'] as const).map((plan) => (
           <PlanCard
             key={plan}
             plan={plan}
             entitlement={entitlement}
             onBuy={(paidPlan) => runFlow(purchasePlan, paidPlan)}
+            onRetryVerification={() => runFlow(retryVerification)}
           />
         ))}
         <Section note={getText('plans.terms')}>

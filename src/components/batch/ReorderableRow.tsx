@@ -53,7 +53,7 @@ export function ReorderableRow({
         >
           <Thumbnail pageId={pageId} />
           <View style={[LAYOUT.fill, styles.texts]}>
-            <Label variant="rowTitle" numberOfLines={2}>
+            <Label variant="rowTitle" numberOfLines={4}>
               {title}
             </Label>
             {children}
@@ -76,5 +76,5 @@ const styles = StyleSheet.create({
   handle: { width: 44, alignSelf: 'stretch', alignItems: 'center', justifyContent: 'center' },
   main: { flexDirection: 'row', gap: 12, paddingVertical: 12 },
   texts: { alignItems: 'flex-start', gap: 3 },
-  footer: { paddingLeft: 16, paddingRight: 8, paddingBottom: 4 },
+  footer: { paddingLeft: 16, paddingRight: 8, paddingBottom: 8 },
 });

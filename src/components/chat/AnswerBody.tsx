@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet, Text, useWindowDimensions, View } from 'react-native';
-import { FONT_FAMILIES, LAYOUT } from '../../theme/metrics';
+import { FONT_FAMILIES, LAYOUT, MAX_FONT_SCALES } from '../../theme/metrics';
 import type { Palette } from '../../theme/palette';
 import { useThemedStyles } from '../../theme/usePalette';
 import type { AnswerBlock, AnswerRun } from '../../types/chat';
@@ -16,7 +16,7 @@ const VARIANTS = { paragraph: 'body', heading: 'title', code: 'mono' } as const;
 export function AnswerBody({ blocks }: { blocks: AnswerBlock[] }): ReactElement {
   const styles = useThemedStyles(createStyles);
 
-  const { fontScale } = useWindowDimensions();
+  const fontScale = Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALES.content);
 
   const renderRuns = (runs: AnswerRun[]): ReactElement[] =>
     runs.map((run, index) => (

@@ -4,7 +4,7 @@ import type { AnswerRun } from '../../types/chat';
 const CHARACTER_WIDTH = 9.5;
 const MIN_LINE_LENGTH = 5;
 /** A longer cell wraps. */
-const MAX_LINE_LENGTH = 16;
+const MAX_LINE_LENGTH = 14;
 
 export function estimateColumnWidths(rows: AnswerRun[][][], fontScale: number): number[] {
   return rows[0].map((_, columnIndex) => {

@@ -7,15 +7,26 @@ import { LAYOUT } from '../../theme/metrics';
 import { usePalette } from '../../theme/usePalette';
 import type { Entitlement, PaidPlan, Plan } from '../../types/entitlement';
 import { Badge } from '../ui/Badge';
+import { Banner } from '../ui/Banner';
 import { Button } from '../ui/Button';
 import { Icon } from '../ui/Icon';
 import { Label } from '../ui/Label';
 import { Card } from '../ui/Section';
 import { describeAllowance } from './describeAllowance';
 
-type PlanCardProps = { plan: Plan; entitlement: Entitlement; onBuy: (plan: PaidPlan) => void };
+type PlanCardProps = {
+  plan: Plan;
+  entitlement: Entitlement;
+  onBuy: (plan: PaidPlan) => void;
+  onRetryVerification: () => void;
+};
 
-export function PlanCard({ plan, entitlement, onBuy }: PlanCardProps): ReactElement {
+export function PlanCard({
+  plan,
+  entitlement,
+  onBuy,
+  onRetryVerification,
+}: PlanCardProps): ReactElement {
   const { primary } = usePalette();
   const name = getText(`plans.names.${plan}`);
   const isCurrent = selectPlan(entitlement) === plan;
@@ -41,6 +52,15 @@ export function PlanCard({ plan, entitlement, onBuy }: PlanCardProps): ReactElem
         <Label variant="caption" color="textMuted">
           {describeAllowance(entitlement)}
         </Label>
+      )}
+      {isPending && (
+        <Banner message={getText('plans.statusMessages.pending')}>
+          <Button
+            label={getText('plans.checkAgain')}
+            variant="secondary"
+            onPress={onRetryVerification}
+          />
+        </Banner>
       )}
       {plan !== 'free' && !isCurrent && !isPending && (
         <Button label={getText('plans.buy', { name })} onPress={() => onBuy(plan)} />

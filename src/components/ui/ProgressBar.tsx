@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { LAYOUT } from '../../theme/metrics';
+import { LAYOUT, MAX_FONT_SCALES } from '../../theme/metrics';
 import type { Palette } from '../../theme/palette';
 import { useThemedStyles } from '../../theme/usePalette';
 import { Label } from './Label';
@@ -29,7 +29,7 @@ export function ProgressBar({ label, progress }: ProgressBarProps): ReactElement
 export function LabeledProgressBar(props: ProgressBarProps): ReactElement {
   return (
     <View style={[LAYOUT.fill, LAYOUT.stack]}>
-      <Label variant="caption" color="textMuted">
+      <Label variant="caption" color="textMuted" maxFontSizeMultiplier={MAX_FONT_SCALES.control}>
         {props.label}
       </Label>
       <ProgressBar {...props} />

@@ -96,7 +96,7 @@ export const capture = {
   documentTitle: 'Scan {number}, {date}',
   counter: { one: '1 page taken', other: '{count} pages taken' },
   shutter: 'Take photo',
-  torch: 'Torch',
+  torch: 'Flashlight',
   lastPage: 'Last page',
   retake: 'Retake',
   retakeTitle: 'Delete the last page and take it again?',
@@ -113,7 +113,7 @@ export const capture = {
 
 export const crop = {
   title: 'Crop',
-  hint: 'Drag the corners to fit',
+  hint: 'Drag the corners',
   result: 'How the page will look',
   editCorners: 'Adjust corners',
   findEdges: 'Find edges',
