@@ -10,7 +10,8 @@ import type { ScreenProps } from '../navigation/routes';
 import { useAppStore, useDocument } from '../store/hooks';
 import { Crop, Layers, RotateCw, ScanLine, Trash2 } from '../theme/icons';
 import type { Document } from '../types/document';
-import { offerUndo, openCapture } from './flows/batchFlows';
+import { openCapture } from './flows/batchFlows';
+import { offerUndo } from './flows/offerUndo';
 import { type FlowContext, runWithOverlay, useFlow } from './flows/useFlow';
 
 function showPageMenu(

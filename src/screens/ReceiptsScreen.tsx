@@ -10,7 +10,8 @@ import { selectDocuments } from '../store/batch/batchStore';
 import { useAppStore } from '../store/hooks';
 import { ImageDown, Plus, ReceiptText, Share, Trash2 } from '../theme/icons';
 import type { Document } from '../types/document';
-import { offerUndo, openCapture } from './flows/batchFlows';
+import { openCapture } from './flows/batchFlows';
+import { offerUndo } from './flows/offerUndo';
 import { saveReceipts, shareReceipt } from './flows/receiptFlows';
 import { useFlow } from './flows/useFlow';
 

@@ -15,7 +15,7 @@ import { useAppStore } from '../store/hooks';
 import { ListChecks, ListX, Plus, Trash2 } from '../theme/icons';
 import { LAYOUT } from '../theme/metrics';
 import { type FlowContext, useFlow } from './flows/useFlow';
-import { addListedValue } from './flows/valueListFlows';
+import { addListedValue, removeListedValue } from './flows/valueListFlows';
 
 function parseListedValue(text: string): ParsedInput<string> {
   const result = parseRequiredText(text);
@@ -28,7 +28,6 @@ export function ValueListScreen({ route }: ScreenProps<'ValueList'>): ReactEleme
   const { listName } = route.params;
   const runFlow = useFlow();
   const values = useAppStore('valueLists', (state) => state.lists[listName]);
-  const removeValue = useAppStore('valueLists', (state) => state.removeValue);
   const title = getText(`lists.${listName}.title`);
   const hint = getText(`lists.${listName}.hint`);
 
@@ -68,7 +67,7 @@ export function ValueListScreen({ route }: ScreenProps<'ValueList'>): ReactEleme
                 <IconButton
                   icon={Trash2}
                   label={getText('lists.remove', { value: describeValue(item) })}
-                  onPress={() => runFlow(() => removeValue(item))}
+                  onPress={() => runFlow(removeListedValue, listName, item)}
                 />
               }
             />

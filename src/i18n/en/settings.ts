@@ -52,6 +52,7 @@ export const lists = {
   valueLabel: 'Value',
   tooShort: 'That is too short. Use at least 2 letters or 3 digits.',
   remove: 'Remove {value}',
+  removed: 'Value removed',
 };
 
 export const specialists = {

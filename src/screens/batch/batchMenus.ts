@@ -14,7 +14,8 @@ import {
   Trash2,
 } from '../../theme/icons';
 import type { Document } from '../../types/document';
-import { discardBatch, offerUndo } from '../flows/batchFlows';
+import { discardBatch } from '../flows/batchFlows';
+import { offerUndo } from '../flows/offerUndo';
 import {
   askAboutDocuments,
   exportOriginals,

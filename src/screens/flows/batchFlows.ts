@@ -1,13 +1,10 @@
 import { askChoice, askConfirmation } from '../../components/overlay/dialogs';
-import { showToast } from '../../components/overlay/toasts';
 import { assertBatchCapacity, chooseSpecialist, countPages } from '../../engine/batch/batchRules';
 import { joinDetails } from '../../i18n/format';
 import { getText } from '../../i18n/getText';
 import { selectDocuments } from '../../store/batch/batchStore';
-import type { UndoDeletion } from '../../store/batch/editActions';
 import type { Batch, BatchMode, Document } from '../../types/document';
 import { listTitles } from './approvalFlows';
-import { showError } from './errorMessages';
 import { saveDocuments } from './outputFlows';
 import { ensureSpecialist } from './specialistFlows';
 import type { FlowContext } from './useFlow';
@@ -99,17 +96,4 @@ export async function redactDocuments(context: FlowContext, documents: Document[
   }
   const documentIds = documents.map((document) => document.id);
   void context.stores.batch.getState().redactDocuments(documentIds, choice);
-}
-
-export function offerUndo(message: string, undoDeletion: UndoDeletion): void {
-  showToast(message, {
-    label: getText('common.undo'),
-    onPress() {
-      try {
-        undoDeletion();
-      } catch (error) {
-        showError(error);
-      }
-    },
-  });
 }
