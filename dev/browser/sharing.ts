@@ -10,13 +10,15 @@ async function downloadFile({ stem, extension, bytes }: ExportFile): Promise<voi
   );
   Object.assign(document.createElement('a'), { href, download: `${stem}.${extension}` }).click();
   URL.revokeObjectURL(href);
-  await new Promise((resolve) => setTimeout(resolve, DOWNLOAD_INTERVAL_MS));
 }
 
 /** The share sheet, the printer and the photo library are all a download. */
 export const browserSharing: Sharing = {
   shareFile: downloadFile,
-  saveToPhotos: downloadFile,
+  async saveToPhotos(file) {
+    await new Promise((resolve) => setTimeout(resolve, DOWNLOAD_INTERVAL_MS));
+    await downloadFile(file);
+  },
   printPdf: (bytes) => downloadFile({ stem: 'print', extension: 'pdf', bytes }),
   requestPhotoPermission: async () => useDevSettings.getState().permissions === 'granted',
   deleteExpiredFiles() {},
