@@ -87,6 +87,13 @@ describe('identity fields', () => {
     expect(await detectValues(fillW2({ employee: 'vvm ~ullr' }))).toContain('name: vvm ~ullr');
   });
 
+  it.each(['or 44 9087', 'or 026 5419', '512 to 908'])(
+    'covers %j, in which digits became a word',
+    async (ssn) => {
+      expect(await detectValues(fillW2({ ssn }))).toContain(`ssn: ${ssn}`);
+    },
+  );
+
   it('covers ink that OCR did not read', async () => {
     const hasInk = (box: Box) => coversWord([box], fillW2(), 'Quist');
     const page = layoutPlainText(fillW2({ employee: '' }));

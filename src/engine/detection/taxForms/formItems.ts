@@ -29,6 +29,8 @@ const BOX_NUMBER = /^(?:Box )?\(?(?:\d\d?[a-z]?|[A-Za-z]|\d\([a-z])[.):]{0,2}(?:
 const AMOUNT = String.raw`\(?-?\$? ?(?:\d{1,3}(?:[,.]\d{3}){1,3}|\d{1,9})(?:[.,]\d\d|\.)?\)?`;
 const TRAILING_AMOUNT = new RegExp(String.raw`(?<=^|[ $])${AMOUNT}(?=[ $.)]{0,3}$)`);
 const MAX_AMOUNT_LENGTH = 28;
+/** In line heights. */
+const MAX_PRINTED_HEIGHT = 1.35;
 
 export function getMiddle({ y, h }: Box): number {
   return y + h / 2;
@@ -75,9 +77,14 @@ function findLabels(
   return labels;
 }
 
-function classifyText(text: string): FormItem['role'] {
+/** OCR turns handwritten digits into short words such as "or", which a form also prints. */
+function isMisreadEntry(text: string, { h }: Box): boolean {
+  return !/\p{L}{4}|OMB|No\./u.test(text) && (/\d\d/.test(text) || h > MAX_PRINTED_HEIGHT);
+}
+
+function classifyText(text: string, box: Box): FormItem['role'] {
   if (BOX_NUMBER.test(text) || !/[\p{L}\d]/u.test(text)) return 'mark';
-  return isPrintedText(text) ? 'printed' : 'filled';
+  return isPrintedText(text) && !isMisreadEntry(text, box) ? 'printed' : 'filled';
 }
 
 function splitCell(layout: PageLayout, cell: Cell, labels: Label[]): FormItem[] {
@@ -88,15 +95,16 @@ function splitCell(layout: PageLayout, cell: Cell, labels: Label[]): FormItem[] 
     if (!text) return;
     const charStart = start + padded.indexOf(text);
     const span = { charStart, charEnd: charStart + text.length };
-    const item = { boxes: [], ...label, ...span, role: role ?? classifyText(text), text };
+    const box = layout.getLayoutBox(span);
+    const item = { boxes: [], ...label, ...span, role: role ?? classifyText(text, box), text, box };
     const previous = items.at(-1);
     const continuesLabel =
       item.role === 'printed' || (item.role !== 'amount' && /^[(),./]/.test(text));
     if (previous?.role === 'label' && !label && continuesLabel) {
       previous.charEnd = span.charEnd;
-      previous.box = getEnclosingBox([previous.box, layout.getLayoutBox(span)]);
+      previous.box = getEnclosingBox([previous.box, box]);
     } else {
-      items.push({ ...item, box: layout.getLayoutBox(span) });
+      items.push(item);
     }
   };
   const addText = (start: number, end: number, precedesLabel: boolean) => {
