@@ -1,6 +1,7 @@
 import type { Box } from '../../types/geometry';
 import type { PageText } from '../../types/page';
 import type { Run } from '../recognition/bands';
+import { isKnownWord } from '../recognition/spelling';
 import { mergeOverlappingBoxes, scaleBox } from './boxOperations';
 import {
   countCells,
@@ -15,15 +16,21 @@ import {
 const DETAIL_LIMITS = { minCellCount: 10, minProbability: 0.52 };
 const OVERVIEW_LIMITS = { minCellCount: 30, minProbability: 0.7 };
 const MIN_FOUND_PROBABILITY = 0.5;
-/** Heavy or smudged print resembles a code, so a region in which words were read needs more. */
-const MIN_PROBABILITY_OVER_WORDS = 0.8;
-const MIN_WORD_LENGTH = 3;
+/** Print can resemble a code. The likelier the code, the more certain the words that overrule it. */
+const MIN_LIKELY_PROBABILITY = 0.8;
 const MIN_WORD_CONFIDENCE = 0.3;
+const MIN_CERTAIN_WORD_CONFIDENCE = 0.95;
+const MIN_WORD_LENGTH = 3;
 const BAR_LIKE_TEXT = /[Iil1|!]{3}/;
 /** From afar, so does dense text. */
 const MAX_PRINT_PROBABILITY = 0.1;
 /** In cells. A single row of pixels is enough to decode a linear barcode. */
 const MARGIN = 1;
+
+/** OCR reads bars as such text, but "liability" and "billing" have it too. */
+function resemblesBars(word: string): boolean {
+  return BAR_LIKE_TEXT.test(word) && !isKnownWord(word);
+}
 
 /** `overview` shows the codes whose modules are too large to be recognized in `detail`. */
 export function findBarcodes(
@@ -31,14 +38,17 @@ export function findBarcodes(
   overview: Segmentation,
   { text, words }: PageText,
 ): Box[] {
-  const wordBoxes = words
+  const printedWords = words
     .filter(({ charStart, charEnd }) => charEnd - charStart >= MIN_WORD_LENGTH)
-    .filter(({ charStart, charEnd }) => !BAR_LIKE_TEXT.test(text.slice(charStart, charEnd)))
-    .filter(({ confidence }) => confidence >= MIN_WORD_CONFIDENCE)
-    .map(({ box }) => box);
-  const isBarcode = (region: Run[]): boolean =>
-    getMeanProbability(detail, 'barcode', region) >= MIN_PROBABILITY_OVER_WORDS ||
-    countCells(eraseBoxes(detail, region, wordBoxes, MARGIN)) > countCells(region) / 3;
+    .filter(({ charStart, charEnd }) => !resemblesBars(text.slice(charStart, charEnd)));
+  const isBarcode = (region: Run[]): boolean => {
+    const isLikely = getMeanProbability(detail, 'barcode', region) >= MIN_LIKELY_PROBABILITY;
+    const minConfidence = isLikely ? MIN_CERTAIN_WORD_CONFIDENCE : MIN_WORD_CONFIDENCE;
+    const wordBoxes = printedWords
+      .filter(({ confidence }) => confidence >= minConfidence)
+      .map(({ box }) => box);
+    return countCells(eraseBoxes(detail, region, wordBoxes, MARGIN)) > countCells(region) / 3;
+  };
   const boxes = findRegions(detail, 'barcode', DETAIL_LIMITS)
     .filter(isBarcode)
     .map((region) => getRegionBox(detail, region, MARGIN));
