@@ -27,19 +27,28 @@ describe('a name', () => {
     expect(findRepeats('name', 'Ann Tull', 'The Annual annex is in Tullamore.')).toEqual([]);
   });
 
-  it.each(['Mr. Price', "Price's car", 'Price objected', 'When Price is back', 'We met Price.'])(
-    'that is a common word matches in %j',
-    (text) => {
-      expect(findRepeats('name', 'May Price', text)).toEqual(['Price']);
-    },
-  );
+  it.each([
+    'Mr. Price',
+    "Price's car",
+    'Price objected',
+    'When Price is back',
+    'We met Price.',
+    'on the Price account',
+    'of the Price, Long and Lee families',
+  ])('that is a common word matches in %j', (text) => {
+    expect(findRepeats('name', 'May Price', text)).toEqual(['Price']);
+  });
 
-  it.each(['the price may rise', 'Unit Price\t4.00', 'Price increased', 'It is due in May.'])(
-    'that is a common word does not match in %j',
-    (text) => {
-      expect(findRepeats('name', 'May Price', text)).toEqual([]);
-    },
-  );
+  it.each([
+    'the price may rise',
+    'Unit Price\t4.00',
+    'Price increased',
+    'It is due in May.',
+    'Tenant pays the Price.',
+    'if this Price is paid',
+  ])('that is a common word does not match in %j', (text) => {
+    expect(findRepeats('name', 'May Price', text)).toEqual([]);
+  });
 });
 
 describe('a number', () => {

@@ -1,4 +1,5 @@
 import { NAME_TITLES } from '../text/nameWords';
+import { getTextAfter, getTextBefore } from '../text/spans';
 import { createWordSet, hasDigit, isCapitalized, type Token } from '../text/tokens';
 
 const GREETINGS = createWordSet('dear hi hello thanks attn cc');
@@ -12,6 +13,18 @@ const PERSON_VERBS = createWordSet(`
   said says states told reports agrees asks wrote denies went came saw left lives works owes owns
   pays paid took drove gave knew met spoke sent bought sold brought waives admits claims wants`);
 const CHANGE_VERBS = createWordSet('increased decreased reduced changed dropped included required');
+const DETERMINER = /\b(?:[Tt]he|[Tt]his|[Ee]ach|[Aa]ny|such|an?)\s$/;
+const NOUN_PHRASE_END =
+  /^(?:[.;:)]|,\s[a-z]|\s(?:and|or)\s[a-z]|\s(?:shall|is|was|may|will|must|has|of|to|in|by|for|on|with|under|as)\b)/;
+const CONTEXT_LENGTH = 8;
+
+/** "The Price family" names someone, while "under this Lease," and "the Lease is" do not. */
+function isCommonNoun(text: string, word: Token): boolean {
+  return (
+    DETERMINER.test(getTextBefore(text, word, CONTEXT_LENGTH)) &&
+    NOUN_PHRASE_END.test(getTextAfter(text, word, CONTEXT_LENGTH))
+  );
+}
 
 function isPersonVerb(text: string): boolean {
   return PERSON_VERBS.has(text) || (/^[a-z]{2,}ed$/.test(text) && !CHANGE_VERBS.has(text));
@@ -25,6 +38,7 @@ export function hasNameContext(text: string, words: Token[], index: number): boo
   const before = previous ? text.slice(previous.charEnd, word.charStart) : '';
   const after = next ? text.slice(word.charEnd, next.charStart) : '';
   if (!isCapitalized(word.text)) return false;
+  if (isCommonNoun(text, word)) return false;
 
   const isAddressed = previous && (NAME_TITLES.has(previous.key) || GREETINGS.has(previous.key));
   if (isAddressed && /^[.,:]?\s?$/.test(before)) return true;
