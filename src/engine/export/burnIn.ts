@@ -1,4 +1,4 @@
-import type { SkCanvas, SkFont, SkPaint, SkRect } from '@shopify/react-native-skia';
+import type { SkRect } from '@shopify/react-native-skia';
 import type { Detection } from '../../types/detection';
 import type { AnalyzedPage } from '../../types/document';
 import type { Box, Rotation, Size } from '../../types/geometry';
@@ -9,12 +9,10 @@ import { drawImage } from '../imaging/pageImage';
 import { getPlaceholderLabel } from '../placeholders/placeholderSyntax';
 import { getDetectionBoxes, getDetectionMarks } from '../redaction/coverage';
 import { isSpanInside } from '../redaction/propagation';
+import { BASE_FONT_SIZE, drawLabel, placeLabels } from './coverLabels';
 import { encodeStraightened, getStraightening, getUnskewedSize } from './straightening';
 import type { ExportRuntime } from './typefaces';
 
-const MONO_ADVANCE = 0.6;
-/** Labels are scaled from this size, since small sizes round each glyph's advance. */
-const BASE_FONT_SIZE = 100;
 const MAX_LABEL_TO_PAGE_RATIO = 0.02;
 
 /** A region with no words under it has no number, since the protected text does not mention it. */
@@ -31,32 +29,6 @@ function toPixelRect(box: Box, { width, height }: Size): SkRect {
   const right = Math.ceil((box.x + box.w) * width);
   const bottom = Math.ceil((box.y + box.h) * height);
   return { x, y, width: right - x, height: bottom - y };
-}
-
-type LabelStyle = {
-  font: SkFont;
-  paint: SkPaint;
-  rotation: Rotation;
-  skewDegrees: number;
-  maxFontSize: number;
-};
-
-function drawLabel(canvas: SkCanvas, label: string, rects: SkRect[], style: LabelStyle): void {
-  const getFontSize = (bounds: SkRect): number => {
-    const { width, height } = getUnskewedSize(bounds, style.skewDegrees);
-    const [length, thickness] = style.rotation % 180 === 0 ? [width, height] : [height, width];
-    return Math.min(style.maxFontSize, thickness * 0.7, length / (label.length * MONO_ADVANCE));
-  };
-  const rect = rects.reduce((best, next) => (getFontSize(next) > getFontSize(best) ? next : best));
-  // Labels of one size share Skia's cached glyphs.
-  const scale = Math.floor(getFontSize(rect)) / BASE_FONT_SIZE;
-  canvas.save();
-  canvas.translate(rect.x + rect.width / 2, rect.y + rect.height / 2);
-  canvas.rotate(style.rotation + style.skewDegrees, 0, 0);
-  canvas.scale(scale, scale);
-  const left = (-label.length * MONO_ADVANCE * BASE_FONT_SIZE) / 2;
-  canvas.drawText(label, left, BASE_FONT_SIZE * 0.36, style.paint, style.font);
-  canvas.restore();
 }
 
 /** Returns the page as a JPEG with its covered detections burned in and labelled. */
@@ -76,17 +48,17 @@ export async function burnInPage(
   const maxFontSize = Math.max(page.width, page.height) * MAX_LABEL_TO_PAGE_RATIO;
   const straightening = getStraightening(page);
   const { skewDegrees } = straightening;
+  const labels = placeLabels(covers, { rotation, skewDegrees, maxFontSize });
   return withDisposalScope(async (track) => {
     const font = track(skia.Font(await loadTypeface('mono'), BASE_FONT_SIZE));
     const paint = track(skia.Paint());
-    const labelStyle = { font, paint, rotation, skewDegrees, maxFontSize };
     const coveredImage = withDecodedImage(skia, imageBytes, (image) =>
       drawImage(skia, page, (canvas) => {
         canvas.drawImage(image, 0, 0);
         paint.setColor(skia.Color('black'));
         for (const rect of covers.flatMap((cover) => cover.rects)) canvas.drawRect(rect, paint);
         paint.setColor(skia.Color('white'));
-        for (const { label, rects } of covers) drawLabel(canvas, label, rects, labelStyle);
+        for (const label of labels) drawLabel(canvas, label, paint, font);
       }),
     );
     // Resampling comes after the boxes, so that it cannot carry a hidden pixel outside of one.
