@@ -94,6 +94,13 @@ describe('identity fields', () => {
     },
   );
 
+  it('covers a long line of which OCR made one letter', async () => {
+    const page = layoutPlainText(fillW2({ employee: 'l' }));
+    page.words.find((word) => getSpanText(page.text, word) === 'l')!.layoutBox.w = 6;
+    const { findings } = await detectPage(page, RULES_ONLY);
+    expect(findings).toContainEqual(expect.objectContaining({ type: 'name', value: 'l' }));
+  });
+
   it('covers ink that OCR did not read', async () => {
     const hasInk = (box: Box) => coversWord([box], fillW2(), 'Quist');
     const page = layoutPlainText(fillW2({ employee: '' }));

@@ -83,7 +83,10 @@ function isMisreadEntry(text: string, { h }: Box): boolean {
 }
 
 function classifyText(text: string, box: Box): FormItem['role'] {
-  if (BOX_NUMBER.test(text) || !/[\p{L}\d]/u.test(text)) return 'mark';
+  if (!/[\p{L}\d]/u.test(text)) return 'mark';
+  // OCR can make one letter of a whole handwritten line.
+  if (box.w > (text.length + 1) * box.h) return 'filled';
+  if (BOX_NUMBER.test(text)) return 'mark';
   return isPrintedText(text) && !isMisreadEntry(text, box) ? 'printed' : 'filled';
 }
 
