@@ -6,11 +6,31 @@ import tseslint from 'typescript-eslint';
 const DEVELOPMENT_CODE = '^(\\.\\.?/)+(benchmarks|dev|test|evaluation|training|e2e)/';
 const matchLayers = (...layers) => `^(\\.\\./)+(${layers.join('|')})/`;
 const VIEW_LAYERS = ['screens', 'components', 'navigation'];
+const OUTSIDE_ENGINE = [
+  matchLayers(...VIEW_LAYERS, 'store', 'services'),
+  '^(react|expo|zustand|node:)',
+];
+/** Each directory of src/engine imports only those before it. */
+const ENGINE_LAYERS = [
+  'primitives',
+  'runtime',
+  'imaging',
+  'import',
+  'recognition',
+  'detection',
+  'graphics',
+  'placeholders',
+  'redaction',
+  'review',
+  'batch',
+  'chat',
+  'export',
+];
 
 function restrictImports(files, ...expressions) {
   const patterns = [DEVELOPMENT_CODE, ...expressions].map((regex) => ({
     regex,
-    message: 'Imports point one way: screens, store, services and engine, types.',
+    message: 'Imports point one way. See docs/architecture.md.',
   }));
   return { files, rules: { 'no-restricted-imports': ['error', { patterns }] } };
 }
@@ -50,10 +70,13 @@ export default tseslint.config(
   restrictImports(['src/**', 'App.tsx', 'index.ts']),
   restrictImports(['src/store/**'], matchLayers(...VIEW_LAYERS)),
   restrictImports(['src/services/**'], matchLayers(...VIEW_LAYERS, 'store')),
-  restrictImports(
-    ['src/engine/**'],
-    matchLayers(...VIEW_LAYERS, 'store', 'services'),
-    '^(react|expo|zustand|node:)',
+  restrictImports(['src/engine/**'], ...OUTSIDE_ENGINE),
+  ENGINE_LAYERS.slice(0, -1).map((layer, index) =>
+    restrictImports(
+      [`src/engine/${layer}/**`],
+      ...OUTSIDE_ENGINE,
+      matchLayers(...ENGINE_LAYERS.slice(index + 1)),
+    ),
   ),
   restrictImports(['src/types/**'], '^\\.\\./'),
   {

@@ -15,8 +15,8 @@ import {
 import { parseLexicon } from '../../src/engine/detection/tagger/lexicon';
 import { cleanText } from '../../src/engine/detection/text/cleanText';
 import { analyzeLayout } from '../../src/engine/detection/text/layout';
-import { findSpanIndex } from '../../src/engine/detection/text/spans';
 import type { Token } from '../../src/engine/detection/text/tokens';
+import { findSpanIndex } from '../../src/engine/primitives/spans';
 
 type TaggedSpan = { start: number; end: number; tag: string; isStart: boolean };
 

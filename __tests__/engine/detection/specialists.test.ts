@@ -17,7 +17,6 @@ function describeSpecialist(kind: SpecialistKind, cases: string[][], publicText:
     beforeAll(async () => {
       specialist = await loadSpecialist(nodeInference, kind, `server/specialists/${kind}.onnx`);
     });
-    afterAll(() => specialist.release());
 
     it.each(cases)('finds %j', async (expected, text) => {
       expect(await detectValues(text, { entityModel, specialist })).toEqual([expected]);
@@ -64,7 +63,7 @@ describeSpecialist(
 
 it("prefers a label's type to a specialist's", async () => {
   const claim = { type: 'account', subtype: 'claim', charStart: 8, charEnd: 13 } as const;
-  const specialist = { findFields: async () => [claim], release: async () => {} };
+  const specialist = { findFields: async () => [claim] };
   expect(await detectValues('Policy: 48213', { entityModel, specialist })).toEqual([
     'policy: 48213',
   ]);
@@ -103,7 +102,7 @@ it('only adds to general detection, whatever a specialist returns', async () => 
 
   await fc.assert(
     fc.asyncProperty(fc.array(field, { maxLength: 4 }), async (fields) => {
-      const specialist = { findFields: async () => fields, release: async () => {} };
+      const specialist = { findFields: async () => fields };
       const offsets = await findCoveredOffsets({ ...general, specialist });
       expect(offsets).toEqual(expect.arrayContaining(expected));
     }),

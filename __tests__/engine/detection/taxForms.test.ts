@@ -1,7 +1,7 @@
 import { detectPage } from '../../../src/engine/detection/detectPage';
 import { layoutPlainText } from '../../../src/engine/detection/plainText';
 import { TAX_FORMS } from '../../../src/engine/detection/taxForms/formDefinitions';
-import { getSpanText } from '../../../src/engine/detection/text/spans';
+import { getSpanText } from '../../../src/engine/primitives/spans';
 import type { Box } from '../../../src/types/geometry';
 import { detectValues, RULES_ONLY } from '../../../test/detectValues';
 import { createFakeEntityModel } from '../../../test/fakeEntityModel';

@@ -1,5 +1,5 @@
-import { getSpanText } from '../../../src/engine/detection/text/spans';
 import { createValueMatcher, normalizeValue } from '../../../src/engine/detection/valueMatcher';
+import { getSpanText } from '../../../src/engine/primitives/spans';
 import type { DetectionType } from '../../../src/types/detection';
 import { detectValues } from '../../../test/detectValues';
 import { createFakeEntityModel } from '../../../test/fakeEntityModel';

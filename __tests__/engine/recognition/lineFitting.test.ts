@@ -1,4 +1,4 @@
-import { decodeRuns, groupRuns } from '../../../src/engine/recognition/bands';
+import { decodeRuns, groupRuns } from '../../../src/engine/primitives/maskRuns';
 import { fitLines } from '../../../src/engine/recognition/lineFitting';
 import { getLineAngle, getLineCenter } from '../../../src/engine/recognition/textLine';
 

@@ -2,7 +2,7 @@ import { type ReactElement, useRef } from 'react';
 import { Image, StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Svg, { Path } from 'react-native-svg';
-import { clampValue, isConvexQuad } from '../../engine/redaction/boxGeometry';
+import { clampValue, isConvexQuad } from '../../engine/primitives/boxGeometry';
 import { getText } from '../../i18n/getText';
 import { LAYOUT, TOUCH_TARGET } from '../../theme/metrics';
 import { DARK_PALETTE } from '../../theme/palette';

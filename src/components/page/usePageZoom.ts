@@ -2,7 +2,7 @@ import { useCallback, useEffect, useMemo } from 'react';
 import { type ComposedGesture, Gesture } from 'react-native-gesture-handler';
 import { type SharedValue, useSharedValue, withTiming } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
-import { clampValue } from '../../engine/redaction/boxGeometry';
+import { clampValue } from '../../engine/primitives/boxGeometry';
 import type { Box, Point, Size } from '../../types/geometry';
 
 const MARGIN = 8;

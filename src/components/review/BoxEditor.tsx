@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector, type PanGesture } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
-import { clampValue } from '../../engine/redaction/boxGeometry';
+import { clampValue } from '../../engine/primitives/boxGeometry';
 import { TOUCH_TARGET } from '../../theme/metrics';
 import { LIGHT_PALETTE } from '../../theme/palette';
 import type { Box } from '../../types/geometry';

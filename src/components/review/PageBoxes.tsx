@@ -1,6 +1,6 @@
 import { memo, useMemo } from 'react';
 import { StyleSheet, View, type ViewStyle } from 'react-native';
-import { isUncertainWord } from '../../engine/review/readability';
+import { isUncertainWord } from '../../engine/recognition/legibility';
 import { LIGHT_PALETTE } from '../../theme/palette';
 import type { Detection } from '../../types/detection';
 import type { Box } from '../../types/geometry';

@@ -1,8 +1,8 @@
 import { type ReactElement, useEffect, useMemo, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Gesture, type PanGesture } from 'react-native-gesture-handler';
+import { createBoxFromCorners, getEnclosingBox } from '../../engine/primitives/boxGeometry';
 import { getSpanBoxes } from '../../engine/recognition/spanBoxes';
-import { createBoxFromCorners, getEnclosingBox } from '../../engine/redaction/boxGeometry';
 import { findTapTarget, findWordAt } from '../../engine/review/hitTest';
 import { selectWords } from '../../engine/review/wordSelection';
 import type { Detection } from '../../types/detection';

@@ -1,6 +1,7 @@
 import { type ReactElement, useCallback, useEffect, useMemo, useRef } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
-import { hasReadableText, isUncertainWord } from '../../engine/review/readability';
+import { isUncertainWord } from '../../engine/recognition/legibility';
+import { hasReadableText } from '../../engine/review/readability';
 import { splitTextLines } from '../../engine/review/textLines';
 import { getText } from '../../i18n/getText';
 import { usePalette } from '../../theme/usePalette';

@@ -1,3 +1,4 @@
+import { findSpanIndex } from '../primitives/spans';
 import { type Candidate, joinCandidates, resolveOverlaps } from './candidate';
 import { createLabelFinder, type LabelFinder } from './labels/findLabel';
 import { detectAddresses } from './rules/address';
@@ -15,7 +16,6 @@ import { detectAdjacentGroups, detectUnlabelledNumbers } from './rules/unlabelle
 import type { TaxFormAnalysis } from './taxForms/analyzeTaxForm';
 import type { PageLayout } from './text/layout';
 import { findNumberRuns } from './text/numberRuns';
-import { findSpanIndex } from './text/spans';
 
 /** "Account 002 799 6742" has a phone number's shape, but its label decides the type. */
 function applyLabel(layout: PageLayout, findLabel: LabelFinder, candidate: Candidate): Candidate {

@@ -2,6 +2,7 @@ import type { Finding } from '../../types/detection';
 import type { Box } from '../../types/geometry';
 import type { PageText } from '../../types/page';
 import type { RecognizedTaxForm } from '../../types/taxForm';
+import { findSpanIndex, getSpanText, overlapsAny } from '../primitives/spans';
 import { getSpanBoxes } from '../recognition/spanBoxes';
 import { CanceledError } from '../runtime/scheduling';
 import { type Candidate, resolveOverlaps } from './candidate';
@@ -14,7 +15,6 @@ import { getCombLine, isMisread } from './taxForms/fieldValues';
 import { FIELD_KINDS } from './taxForms/formDefinitions';
 import { mapToPage } from './taxForms/pageMapping';
 import { analyzeLayout, type PageLayout } from './text/layout';
-import { findSpanIndex, getSpanText, overlapsAny } from './text/spans';
 import { createValueMatcher } from './valueMatcher';
 
 export type DetectionModels = { entityModel: EntityModel; specialist?: Specialist };

@@ -9,8 +9,6 @@ import type { PageLayout } from './text/layout';
 /** A downloaded model that adds one domain's field types to general detection. */
 export interface Specialist {
   findFields(layout: PageLayout, signal?: AbortSignal): Promise<Candidate[]>;
-  /** Frees the model's native memory. */
-  release(): Promise<void>;
 }
 
 const KNOWN_ANSWERS: Record<SpecialistKind, KnownAnswer> = {
@@ -38,6 +36,5 @@ export async function loadSpecialist(
       const fields = await tagFields(layout, signal);
       return kind === 'insurance' ? assignClaimRoles(layout, fields) : fields;
     },
-    release: () => session.release(),
   };
 }

@@ -1,12 +1,12 @@
 import type { PrivateValue } from '../../types/detection';
 import type { TextSpan } from '../../types/page';
+import { findSpanIndex, getTextBefore } from '../primitives/spans';
 import { hasNameContext } from './matching/nameContext';
 import { createPatternIndex, MAX_SIMILAR_LENGTH, type PatternIndex } from './matching/patternIndex';
 import { createPatterns, type Pattern } from './matching/patterns';
 import { cleanText } from './text/cleanText';
 import { isCommonWord } from './text/nameWords';
 import { type ParsedText, parseText } from './text/parseText';
-import { findSpanIndex, getTextBefore } from './text/spans';
 import { countDigits, hasDigit, isCapitalized, type Token } from './text/tokens';
 
 /** The matched text can differ from `source.value`: a surname alone, or a misread number. */

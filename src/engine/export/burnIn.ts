@@ -1,7 +1,7 @@
 import type { SkRect } from '@shopify/react-native-skia';
 import type { Detection } from '../../types/detection';
 import type { AnalyzedPage } from '../../types/document';
-import type { Box, Rotation, Size } from '../../types/geometry';
+import type { Box, Size } from '../../types/geometry';
 import type { Segment } from '../../types/protectedText';
 import { withDisposalScope } from '../imaging/disposal';
 import { withDecodedImage } from '../imaging/jpegRendering';
@@ -10,7 +10,7 @@ import { getPlaceholderLabel } from '../placeholders/placeholderSyntax';
 import { getDetectionBoxes, getDetectionMarks } from '../redaction/coverage';
 import { isSpanInside } from '../redaction/propagation';
 import { BASE_FONT_SIZE, drawLabel, placeLabels } from './coverLabels';
-import { encodeStraightened, getStraightening, getUnskewedSize } from './straightening';
+import { encodeStraightened, getStraightening } from './straightening';
 import type { ExportRuntime } from './typefaces';
 
 const MAX_LABEL_TO_PAGE_RATIO = 0.02;

@@ -1,8 +1,8 @@
 import type { Box } from '../../types/geometry';
 import type { PageText } from '../../types/page';
-import type { Run } from '../recognition/bands';
+import { mergeOverlappingBoxes, scaleBox } from '../primitives/boxOperations';
+import type { Run } from '../primitives/maskRuns';
 import { isKnownWord } from '../recognition/spelling';
-import { mergeOverlappingBoxes, scaleBox } from './boxOperations';
 import {
   countCells,
   eraseBoxes,

@@ -6,11 +6,11 @@ import { drawImage } from '../imaging/pageImage';
 import { LINEAR_FILTER, NO_MIPMAP, readPixelTensor } from '../imaging/resampling';
 import { rotateBox, rotateImage, toRotation } from '../imaging/rotation';
 import { renderTestPattern } from '../imaging/testPattern';
-import { clampValue } from '../redaction/boxGeometry';
+import { clampValue } from '../primitives/boxGeometry';
+import { scaleBox } from '../primitives/boxOperations';
 import type { ModelSession, Tensor } from '../runtime/inference';
 import type { SkiaApi } from '../runtime/skia';
 import { createModelLoader } from '../runtime/verifiedModel';
-import { scaleBox } from './boxOperations';
 
 /** Returns boxes around the heads in `region`, whichever way up it lies. */
 export type FaceFinder = (image: SkImage, region: Box) => Promise<Box[]>;

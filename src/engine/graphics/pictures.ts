@@ -1,6 +1,6 @@
 import type { Box } from '../../types/geometry';
-import { sumValues } from '../recognition/statistics';
-import { mergeOverlappingBoxes, scaleBox, WHOLE_PAGE } from './boxOperations';
+import { mergeOverlappingBoxes, scaleBox, WHOLE_PAGE } from '../primitives/boxOperations';
+import { sumValues } from '../primitives/statistics';
 import { findRegions, getBoxProbability, getRegionBox, type Segmentation } from './segmentation';
 
 const PICTURE_LIMITS = { minCellCount: 60, minProbability: 0.7 };

@@ -1,8 +1,8 @@
 import type { Box } from '../../types/geometry';
 import type { PageText, Word } from '../../types/page';
 import { findAmounts } from '../detection/text/amounts';
-import { isUncertainWord } from '../review/readability';
-import { isOverlapping, scaleBox, subtractBox } from './boxOperations';
+import { isOverlapping, scaleBox, subtractBox } from '../primitives/boxOperations';
+import { isUncertainWord } from '../recognition/legibility';
 import { getBoxProbability, type Segmentation } from './segmentation';
 
 const MIN_PRINT_PROBABILITY = 0.15;

@@ -1,7 +1,7 @@
 import type { Box, Size } from '../../types/geometry';
-import { decodeRuns, groupRuns, type Run } from '../recognition/bands';
-import { sumValues } from '../recognition/statistics';
-import { clampValue, createBoxFromCorners } from '../redaction/boxGeometry';
+import { clampValue, createBoxFromCorners } from '../primitives/boxGeometry';
+import { decodeRuns, groupRuns, type Run } from '../primitives/maskRuns';
+import { sumValues } from '../primitives/statistics';
 
 /** In the order of the model's output. `signature` has a meaning only within `handwriting`. */
 const GRAPHIC_CLASSES = ['barcode', 'handwriting', 'picture', 'signature', 'print'] as const;

@@ -1,5 +1,5 @@
+import { getEnclosingBox } from '../primitives/boxGeometry';
 import { type GrayPage, selectLevel } from '../recognition/grayPage';
-import { getEnclosingBox } from '../redaction/boxGeometry';
 import type { InferenceRuntime, ModelSession, Tensor } from '../runtime/inference';
 import { createModelLoader } from '../runtime/verifiedModel';
 import { getBoxProbability, type Segmentation } from './segmentation';

@@ -1,7 +1,7 @@
 import type { Box } from '../../types/geometry';
 import type { PageText } from '../../types/page';
-import type { Run } from '../recognition/bands';
-import { isOverlapping, mergeOverlappingBoxes } from './boxOperations';
+import { isOverlapping, mergeOverlappingBoxes } from '../primitives/boxOperations';
+import type { Run } from '../primitives/maskRuns';
 import {
   countCells,
   findRegions,

@@ -1,7 +1,7 @@
 import type { Box } from '../../types/geometry';
 import type { PageText } from '../../types/page';
-import type { Run } from '../recognition/bands';
-import { isUncertainWord } from '../review/readability';
+import type { Run } from '../primitives/maskRuns';
+import { isUncertainWord } from '../recognition/legibility';
 import { isAmount } from './printedWords';
 import {
   countCells,

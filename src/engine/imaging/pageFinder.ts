@@ -1,7 +1,7 @@
 import type { SkImage } from '@shopify/react-native-skia';
 import type { Quad, Size } from '../../types/geometry';
-import { decodeRuns, groupRuns, type Run } from '../recognition/bands';
-import { sumValues } from '../recognition/statistics';
+import { decodeRuns, groupRuns, type Run } from '../primitives/maskRuns';
+import { sumValues } from '../primitives/statistics';
 import type { ModelSession, Tensor } from '../runtime/inference';
 import { createModelLoader } from '../runtime/verifiedModel';
 import { createEdgeFitter } from './edgeFitter';

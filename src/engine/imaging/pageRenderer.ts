@@ -1,9 +1,9 @@
-import { getStoredSize } from '../import/pageSize';
-import { isConvexQuad } from '../redaction/boxGeometry';
+import { isConvexQuad } from '../primitives/boxGeometry';
 import { createDocumentFilter } from './documentFilter';
 import type { ImagingRuntime } from './imagingRuntime';
 import { encodeAndDisposeImage, withDecodedImage } from './jpegRendering';
 import { createImageFromPixels } from './pageImage';
+import { getStoredSize } from './pageSize';
 import { createPaperColorEstimator } from './paperColor';
 import { estimatePaperSize } from './paperSize';
 import { getRectifiedSize, shiftCorners } from './perspective';

@@ -1,7 +1,7 @@
 import type { Point, Quad } from '../../types/geometry';
-import type { Run } from '../recognition/bands';
-import { sumValues } from '../recognition/statistics';
-import { isConvexQuad } from '../redaction/boxGeometry';
+import { isConvexQuad } from '../primitives/boxGeometry';
+import type { Run } from '../primitives/maskRuns';
+import { sumValues } from '../primitives/statistics';
 import { getDistance, mapQuad } from './perspective';
 
 export type Segment = [Point, Point];

@@ -1,10 +1,10 @@
 import type { PageImage } from '../../types/page';
 import { renderJpeg, withDecodedImage } from '../imaging/jpegRendering';
+import { getPhysicalSize, getStoredSize } from '../imaging/pageSize';
 import { drawResized, getImageSize } from '../imaging/resampling';
 import type { SkiaApi } from '../runtime/skia';
 import type { ImageHeader } from './imageHeader';
 import { stripJpegMetadata } from './jpegSegments';
-import { getPhysicalSize, getStoredSize } from './pageSize';
 
 /** Returns the image as a viewer shows it: upright, on white, and without its metadata. */
 export function renderImagePage(skia: SkiaApi, file: Uint8Array, header: ImageHeader): PageImage {

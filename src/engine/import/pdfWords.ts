@@ -1,6 +1,6 @@
 import type { Box, Point, Size } from '../../types/geometry';
 import type { Glyph, GlyphRun, TextLayerWord } from '../../types/page';
-import { createBoxFromCorners } from '../redaction/boxGeometry';
+import { createBoxFromCorners } from '../primitives/boxGeometry';
 
 export type Edges = { left: number; top: number; right: number; bottom: number };
 

@@ -1,6 +1,6 @@
+import { sumValues } from '../primitives/statistics';
 import { countReliableCharacters, getMeanConfidence } from './legibility';
 import type { ReadLine } from './lineReader';
-import { sumValues } from './statistics';
 import {
   getLineAngle,
   getLineCenter,

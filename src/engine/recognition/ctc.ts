@@ -1,4 +1,4 @@
-import { clampValue } from '../redaction/boxGeometry';
+import { clampValue } from '../primitives/boxGeometry';
 import { BLANK_CLASS, CLASS_COUNT, decodeCharacter, encodeText, SPACE_CLASS } from './alphabet';
 import type { LineRange, LineWord } from './textLine';
 

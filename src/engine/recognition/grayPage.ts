@@ -1,7 +1,7 @@
 import type { SkImage } from '@shopify/react-native-skia';
 import type { Box, Size } from '../../types/geometry';
 import { readRgbaPixels } from '../imaging/pageImage';
-import { clampValue } from '../redaction/boxGeometry';
+import { clampValue } from '../primitives/boxGeometry';
 import type { InferenceRuntime, ModelSession, Tensor } from '../runtime/inference';
 import { createModelLoader } from '../runtime/verifiedModel';
 import { findInkedRegions } from './inkedRegions';

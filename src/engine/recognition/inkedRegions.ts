@@ -1,5 +1,5 @@
 import type { Box, Size } from '../../types/geometry';
-import { createBoxFromCorners, getEnclosingBox } from '../redaction/boxGeometry';
+import { createBoxFromCorners, getEnclosingBox } from '../primitives/boxGeometry';
 import type { Tensor } from '../runtime/inference';
 
 /** In page pixels. */

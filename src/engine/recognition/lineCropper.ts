@@ -1,4 +1,4 @@
-import { clampValue } from '../redaction/boxGeometry';
+import { clampValue } from '../primitives/boxGeometry';
 import type { Tensor } from '../runtime/inference';
 import { type GrayPage, type PyramidLevel, selectLevel } from './grayPage';
 import type { RecognitionModels } from './models';

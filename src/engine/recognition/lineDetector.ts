@@ -1,9 +1,9 @@
 import type { Box } from '../../types/geometry';
-import { decodeRuns, groupRuns, type Run } from './bands';
+import { decodeRuns, groupRuns, type Run } from '../primitives/maskRuns';
+import { sumValues } from '../primitives/statistics';
 import { type GrayImage, selectLevel } from './grayPage';
 import { type BandSample, fitLines } from './lineFitting';
 import type { RecognitionModels } from './models';
-import { sumValues } from './statistics';
 import type { TextLine } from './textLine';
 
 const SIDE_MULTIPLE = 16;

@@ -1,11 +1,11 @@
 import type { Rotation } from '../../types/geometry';
+import { sumValues } from '../primitives/statistics';
 import type { GrayPage } from './grayPage';
 import { countReliableCharacters, getMeanConfidence } from './legibility';
 import { type ReadLine, readLines } from './lineReader';
 import type { LineSearch } from './lineSearch';
 import type { RecognitionModels } from './models';
 import { findPageRotation, getLineRotation } from './orientation';
-import { sumValues } from './statistics';
 import { hasSimilarAngle, reverseLine, type TextLine } from './textLine';
 
 const MIN_UPSIDE_DOWN_SHARE = 0.3;

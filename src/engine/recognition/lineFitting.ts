@@ -1,5 +1,5 @@
 import type { Point } from '../../types/geometry';
-import { getWeightedQuantile } from './statistics';
+import { getWeightedQuantile } from '../primitives/statistics';
 import { type CenterPoint, createTextLine, type TextLine } from './textLine';
 
 /** A horizontal piece of a line's center band, `width` page pixels long. */

@@ -1,10 +1,10 @@
 import type { Box } from '../../types/geometry';
-import { clampValue } from '../redaction/boxGeometry';
+import { clampValue } from '../primitives/boxGeometry';
+import { getWeightedQuantile } from '../primitives/statistics';
 import { yieldToEventLoop } from '../runtime/scheduling';
 import type { GrayPage } from './grayPage';
 import { detectLines } from './lineDetector';
 import type { RecognitionModels } from './models';
-import { getWeightedQuantile } from './statistics';
 import { getLineCenter, hasSimilarAngle, type TextLine } from './textLine';
 import { detectAroundLines } from './windowDetector';
 

@@ -1,6 +1,6 @@
 import type { Size } from '../../types/geometry';
 import type { PageText } from '../../types/page';
-import { getWeightedQuantile } from './statistics';
+import { getWeightedQuantile } from '../primitives/statistics';
 
 /** Returns how far the lines are turned beyond the text's `rotation`, in clockwise degrees. */
 export function getPageSkew({ text, words, rotation }: PageText, page: Size): number {

@@ -1,8 +1,8 @@
 import type { Box } from '../../types/geometry';
 import type { PageText, TextSpan, Word } from '../../types/page';
-import { findSpanIndex } from '../detection/text/spans';
 import { rotateBox, toRotation } from '../imaging/rotation';
-import { clampValue, createBoxFromCorners, getEnclosingBox } from '../redaction/boxGeometry';
+import { clampValue, createBoxFromCorners, getEnclosingBox } from '../primitives/boxGeometry';
+import { findSpanIndex } from '../primitives/spans';
 
 /** Distances in heights of the word. */
 const SIDE_PADDING = 0.16;

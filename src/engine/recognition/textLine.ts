@@ -1,5 +1,5 @@
 import type { Box, Point } from '../../types/geometry';
-import { createBoxFromCorners, getEnclosingBox } from '../redaction/boxGeometry';
+import { createBoxFromCorners, getEnclosingBox } from '../primitives/boxGeometry';
 
 /** A point on a line's center, halfway up its capitals. All values are in page pixels. */
 export type CenterPoint = Point & { capHeight: number };

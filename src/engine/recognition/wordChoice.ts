@@ -1,6 +1,6 @@
+import { sumValues } from '../primitives/statistics';
 import { type DecodedWord, decodeWords, divideWord, type Frames, scoreText } from './ctc';
 import { findKnownWords, getTextPrior, isKnownWord } from './spelling';
-import { sumValues } from './statistics';
 import { joinTexts } from './textLine';
 
 /** Above this confidence, no known word can outweigh the reader's spelling. */

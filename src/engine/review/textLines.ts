@@ -1,8 +1,8 @@
 import type { Detection } from '../../types/detection';
 import type { AnalyzedPage } from '../../types/document';
 import type { TextSpan } from '../../types/page';
+import { isUncertainWord } from '../recognition/legibility';
 import { getDetectionMarks, isRegion } from '../redaction/coverage';
-import { isUncertainWord } from './readability';
 
 /** A detection's text on one line, a word outside every detection, or whitespace. */
 export type TextRun = TextSpan & { text: string; detection?: Detection; isUncertain: boolean };

@@ -1,6 +1,6 @@
+import { findSpanIndex, getSpanText, getTextAfter, getTextBefore } from '../../primitives/spans';
 import type { Candidate } from '../candidate';
 import type { Cell, PageLayout } from '../text/layout';
-import { findSpanIndex, getSpanText, getTextAfter, getTextBefore } from '../text/spans';
 
 const ROLE = '(claimant|witness|adjuster)';
 const ROLE_BEFORE = new RegExp(String.raw`\b${ROLE}(?:e?s|'s)?(?: name| #?\d)?[:,]?[ \t]*$`, 'i');

@@ -1,6 +1,6 @@
+import { getSpanText } from '../../primitives/spans';
 import type { ValueKind } from '../candidate';
 import type { Cell, PageLayout } from '../text/layout';
-import { getSpanText } from '../text/spans';
 import { createWordSet, getShape, type Token } from '../text/tokens';
 import {
   LABEL_FILLERS,

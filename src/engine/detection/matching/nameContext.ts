@@ -1,5 +1,5 @@
+import { getTextAfter, getTextBefore } from '../../primitives/spans';
 import { NAME_TITLES } from '../text/nameWords';
-import { getTextAfter, getTextBefore } from '../text/spans';
 import { createWordSet, hasDigit, isCapitalized, type Token } from '../text/tokens';
 
 const GREETINGS = createWordSet('dear hi hello thanks attn cc');

@@ -1,6 +1,6 @@
+import { getSpanText } from '../../primitives/spans';
 import { type Candidate, matchCandidates } from '../candidate';
 import type { PageLayout } from '../text/layout';
-import { getSpanText } from '../text/spans';
 import { countDigits } from '../text/tokens';
 
 /** Only the bank code can be all letters, which keeps a following word out of the match. */

@@ -1,6 +1,6 @@
+import { getSpanText, overlapsAny } from '../../primitives/spans';
 import { type Candidate, matchCandidates } from '../candidate';
 import type { PageLayout } from '../text/layout';
-import { getSpanText, overlapsAny } from '../text/spans';
 
 const SEPARATOR = '(?:[-.]|-? ?\\n {0,8}| {1,2})';
 const GROUPED_CARD = new RegExp(

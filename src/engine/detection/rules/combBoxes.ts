@@ -1,7 +1,7 @@
+import { findSpanIndex, getSpanText } from '../../primitives/spans';
 import { type Candidate, matchCandidates } from '../candidate';
 import type { LabelFinder } from '../labels/findLabel';
 import type { PageLayout } from '../text/layout';
-import { findSpanIndex, getSpanText } from '../text/spans';
 
 /** OCR joins some neighbouring boxes, and reads the lines between others as bars. */
 const COMB =

@@ -1,6 +1,6 @@
+import { getSpanText, getTextBefore } from '../../primitives/spans';
 import { type Candidate, matchCandidates } from '../candidate';
 import type { PageLayout } from '../text/layout';
-import { getSpanText, getTextBefore } from '../text/spans';
 
 const MONTH =
   '(?:jan(?:uary)?|feb(?:ruary)?|mar(?:ch)?|apr(?:il)?|may|june?|july?|aug(?:ust)?|' +

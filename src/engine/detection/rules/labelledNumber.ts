@@ -1,9 +1,9 @@
+import { getSpanText } from '../../primitives/spans';
 import type { Candidate, ValueKind } from '../candidate';
 import type { LabelFinder, NumberLabel } from '../labels/findLabel';
 import type { PageLayout } from '../text/layout';
 import { isCommonWord } from '../text/nameWords';
 import type { NumberRun } from '../text/numberRuns';
-import { getSpanText } from '../text/spans';
 import { countDigits, Gap } from '../text/tokens';
 import { isPublicNumber } from './publicNumber';
 

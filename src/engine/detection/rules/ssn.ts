@@ -1,6 +1,6 @@
+import { getSpanText, overlapsAny } from '../../primitives/spans';
 import { type Candidate, matchCandidates } from '../candidate';
 import type { PageLayout } from '../text/layout';
-import { getSpanText, overlapsAny } from '../text/spans';
 import { countDigits } from '../text/tokens';
 
 /** A digit, or a letter that OCR reads for one. */

@@ -1,9 +1,9 @@
 import type { TextSpan } from '../../../types/page';
+import { getSpanText, overlapsAny } from '../../primitives/spans';
 import { type Candidate, joinCandidates, type ValueKind } from '../candidate';
 import type { NumberLabel } from '../labels/findLabel';
 import type { PageLayout } from '../text/layout';
 import { DIGIT_GROUP } from '../text/numberRuns';
-import { getSpanText, overlapsAny } from '../text/spans';
 import { countDigits } from '../text/tokens';
 import type { LabelledRun } from './labelledNumber';
 import { isPublicNumber } from './publicNumber';

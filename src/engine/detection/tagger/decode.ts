@@ -1,8 +1,8 @@
+import { overlapsAny } from '../../primitives/spans';
 import type { Candidate, ValueKind } from '../candidate';
 import { type PageLayout, startsParagraph } from '../text/layout';
 import { isCommonWord, LEGAL_FORMS, NAME_SUFFIXES, NAME_TITLES } from '../text/nameWords';
 import { findPublicTerms } from '../text/publicTerms';
-import { overlapsAny } from '../text/spans';
 import { createWordSet, Gap, hasDigit, isCapitalized, type Token } from '../text/tokens';
 import { isUnlikelyName, type Lexicon, WordList } from './lexicon';
 

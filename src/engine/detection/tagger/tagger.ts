@@ -1,9 +1,9 @@
+import { getSpanText } from '../../primitives/spans';
 import type { ModelSession } from '../../runtime/inference';
 import { yieldToEventLoop } from '../../runtime/scheduling';
 import type { Candidate } from '../candidate';
 import { layoutPlainText } from '../plainText';
 import { analyzeLayout, type PageLayout } from '../text/layout';
-import { getSpanText } from '../text/spans';
 import { decodeCandidates, type Tag, type TokenScores } from './decode';
 import { encodeFeatures, FORM_FEATURE_COUNT, TOKEN_FEATURE_COUNT } from './features';
 import type { Lexicon } from './lexicon';

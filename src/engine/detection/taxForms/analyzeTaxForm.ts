@@ -1,7 +1,7 @@
 import type { RecognizedTaxForm } from '../../../types/taxForm';
+import { findSpanIndex } from '../../primitives/spans';
 import type { Candidate } from '../candidate';
 import type { PageLayout } from '../text/layout';
-import { findSpanIndex } from '../text/spans';
 import { findBoxValues } from './boxValues';
 import { type FieldRegion, findFieldRegions } from './fieldRegions';
 import { getFieldValues } from './fieldValues';

@@ -1,5 +1,5 @@
 import type { Box } from '../../../types/geometry';
-import { getEnclosingBox } from '../../redaction/boxGeometry';
+import { getEnclosingBox } from '../../primitives/boxGeometry';
 import type { FieldDefinition } from './formDefinitions';
 import { type FormItem, type FormItems, getMiddle } from './formItems';
 

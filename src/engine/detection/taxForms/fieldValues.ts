@@ -1,9 +1,9 @@
 import type { Box } from '../../../types/geometry';
 import type { TextSpan } from '../../../types/page';
-import { getEnclosingBox } from '../../redaction/boxGeometry';
+import { getEnclosingBox } from '../../primitives/boxGeometry';
+import { getSpanText, overlapsAny } from '../../primitives/spans';
 import { type Candidate, joinCandidates } from '../candidate';
 import type { PageLayout } from '../text/layout';
-import { getSpanText, overlapsAny } from '../text/spans';
 import { countDigits, hasDigit } from '../text/tokens';
 import { type FieldRegion, isNumberField } from './fieldRegions';
 import { FIELD_KINDS } from './formDefinitions';

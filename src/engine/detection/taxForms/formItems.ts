@@ -1,8 +1,8 @@
 import type { Box } from '../../../types/geometry';
 import type { TextSpan } from '../../../types/page';
-import { getEnclosingBox } from '../../redaction/boxGeometry';
+import { getEnclosingBox } from '../../primitives/boxGeometry';
+import { findSpanIndex, getTextAfter } from '../../primitives/spans';
 import type { Cell, PageLayout } from '../text/layout';
-import { findSpanIndex, getTextAfter } from '../text/spans';
 import type { BoxDefinition, FieldDefinition } from './formDefinitions';
 import type { PhraseSearch } from './phraseSearch';
 import { isPrintedText } from './printedText';

@@ -1,6 +1,6 @@
 import type { Box } from '../../../types/geometry';
 import type { PageText, Word } from '../../../types/page';
-import { clampValue, createBoxFromCorners } from '../../redaction/boxGeometry';
+import { clampValue, createBoxFromCorners } from '../../primitives/boxGeometry';
 
 /** Words farther than this from the region, in line heights, have little weight in its mapping. */
 const NEIGHBORHOOD_RADIUS = 12;

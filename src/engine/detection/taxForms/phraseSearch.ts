@@ -1,7 +1,7 @@
 import { distance } from 'fastest-levenshtein';
 import type { TextSpan } from '../../../types/page';
+import { findSpanIndex } from '../../primitives/spans';
 import type { PageLayout } from '../text/layout';
-import { findSpanIndex } from '../text/spans';
 import { getShape } from '../text/tokens';
 
 /** Returns each occurrence of `phrase`, widened to whole tokens. */

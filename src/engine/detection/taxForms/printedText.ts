@@ -1,6 +1,6 @@
+import { getSpanText, getTextBefore } from '../../primitives/spans';
 import type { Candidate } from '../candidate';
 import { isCommonWord } from '../text/nameWords';
-import { getSpanText, getTextBefore } from '../text/spans';
 import { createWordSet } from '../text/tokens';
 
 /** Words that forms print with a capital outside the labels that the definitions list. */

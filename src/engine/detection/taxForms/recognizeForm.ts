@@ -1,6 +1,6 @@
 import type { TextSpan } from '../../../types/page';
+import { getTextBefore } from '../../primitives/spans';
 import type { PageLayout } from '../text/layout';
-import { getTextBefore } from '../text/spans';
 import { type FieldDefinition, type FormDefinition, TAX_FORMS } from './formDefinitions';
 import type { PhraseSearch } from './phraseSearch';
 

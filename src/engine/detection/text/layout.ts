@@ -1,7 +1,7 @@
 import type { Box } from '../../../types/geometry';
 import type { PageText, TextSpan } from '../../../types/page';
+import { findSpanIndex } from '../../primitives/spans';
 import { type ParsedText, parseText } from './parseText';
-import { findSpanIndex } from './spans';
 import { Gap, type Token } from './tokens';
 
 /** A run of words on one line with no wide gap: a table cell, a form label or a line of prose. */

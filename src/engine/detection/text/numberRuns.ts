@@ -1,6 +1,12 @@
 import type { TextSpan } from '../../../types/page';
+import {
+  findSpanIndex,
+  getSpanText,
+  getTextAfter,
+  getTextBefore,
+  overlapsAny,
+} from '../../primitives/spans';
 import { type PageLayout, startsParagraph } from './layout';
-import { findSpanIndex, getSpanText, getTextAfter, getTextBefore, overlapsAny } from './spans';
 import { createWordSet, Gap, hasDigit, type Token } from './tokens';
 
 /** Something written like an identifier: `HO3-7741902`, `0048 2917 3360`, `****5092`. */

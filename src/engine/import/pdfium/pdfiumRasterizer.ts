@@ -1,7 +1,7 @@
 import type { Size } from '../../../types/geometry';
 import type { PageImage } from '../../../types/page';
+import { getRenderedSize } from '../../imaging/pageSize';
 import { ImportError, type ImportErrorCode } from '../importer';
-import { getRenderedSize } from '../pageSize';
 import type { PdfDocument, PdfRasterizer } from '../pdfRasterizer';
 import { allocateBytes, freeBytes, type Pdfium } from './pdfiumMemory';
 import { readTextLayer } from './pdfiumText';

@@ -1,4 +1,4 @@
-import { getWeightedQuantile } from '../statistics';
+import { getWeightedQuantile } from '../../primitives/statistics';
 import {
   type Cell,
   createCell,

@@ -1,5 +1,5 @@
 import type { Point, Size } from '../../../types/geometry';
-import { getWeightedQuantile, sumValues } from '../statistics';
+import { getWeightedQuantile, sumValues } from '../../primitives/statistics';
 import { CAP_HEIGHTS_PER_LINE, getLineAngle, getLineCenter, type TextLine } from '../textLine';
 
 /** A line that deviates further from the page's skew, in radians, is a stamp or a note. */

@@ -1,7 +1,7 @@
 import type { Point, Rotation, Size } from '../../../types/geometry';
 import type { PageText, Word } from '../../../types/page';
 import { rotateBox } from '../../imaging/rotation';
-import { clampValue } from '../../redaction/boxGeometry';
+import { clampValue } from '../../primitives/boxGeometry';
 import { getRangeBounds, type WordLine } from '../textLine';
 import { separateColumns } from './columns';
 import { createLayoutTransform } from './deskew';

@@ -1,7 +1,7 @@
 import type { Box } from '../../../types/geometry';
 import type { TextSpan, Word } from '../../../types/page';
-import { getEnclosingBox } from '../../redaction/boxGeometry';
-import { sumValues } from '../statistics';
+import { getEnclosingBox } from '../../primitives/boxGeometry';
+import { sumValues } from '../../primitives/statistics';
 
 export type PlacedWord = Omit<Word, keyof TextSpan> & { text: string };
 

@@ -1,5 +1,5 @@
 import type { Box } from '../../../types/geometry';
-import { clampValue, getEnclosingBox } from '../../redaction/boxGeometry';
+import { clampValue, getEnclosingBox } from '../../primitives/boxGeometry';
 import type { Tensor } from '../../runtime/inference';
 import type { GrayPage } from '../grayPage';
 import { findInkedRegions } from '../inkedRegions';

@@ -1,4 +1,4 @@
-import type { TextSpan } from '../../../types/page';
+import type { TextSpan } from '../../types/page';
 
 export function getSpanText(text: string, span: TextSpan): string {
   return text.slice(span.charStart, span.charEnd);

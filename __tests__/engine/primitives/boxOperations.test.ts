@@ -4,7 +4,7 @@ import {
   isOverlapping,
   mergeOverlappingBoxes,
   subtractBox,
-} from '../../../src/engine/graphics/boxOperations';
+} from '../../../src/engine/primitives/boxOperations';
 
 const fractions = fc.integer({ min: 1, max: 32 }).map((value) => value / 64);
 const boxes = fc.record({ x: fractions, y: fractions, w: fractions, h: fractions });

@@ -1,5 +1,5 @@
 import type { Box } from '../../types/geometry';
-import { getEnclosingBox } from '../redaction/boxGeometry';
+import { getEnclosingBox } from './boxGeometry';
 
 export const WHOLE_PAGE: Box = { x: 0, y: 0, w: 1, h: 1 };
 

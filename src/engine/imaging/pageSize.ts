@@ -13,7 +13,7 @@ const LETTER_SQUARE_INCHES = 8.5 * 11;
 /** Cameras and screenshots declare 72 or 96 dpi whatever they show. */
 const MIN_PLAUSIBLE_DPI = 100;
 
-function scaleSize({ width, height }: Size, preferredScale: number): Size {
+function scaleWithinPageLimits({ width, height }: Size, preferredScale: number): Size {
   const scale = Math.min(
     preferredScale,
     Math.sqrt(MAX_PAGE_PIXELS / (width * height)),
@@ -27,13 +27,13 @@ function scaleSize({ width, height }: Size, preferredScale: number): Size {
 
 /** Returns the size in pixels at which an image is kept. */
 export function getStoredSize(imageSize: Size): Size {
-  return scaleSize(imageSize, 1);
+  return scaleWithinPageLimits(imageSize, 1);
 }
 
 /** Returns the size in pixels at which a PDF page is rendered. */
 export function getRenderedSize(points: Size): Size {
   const minScale = Math.sqrt(MIN_RENDERED_PIXELS / (points.width * points.height));
-  return scaleSize(points, Math.max(RENDER_DPI / POINTS_PER_INCH, minScale));
+  return scaleWithinPageLimits(points, Math.max(RENDER_DPI / POINTS_PER_INCH, minScale));
 }
 
 /** Without a plausible `declaredDpi`, the image gets at most the area of a Letter page. */
