@@ -1,19 +1,19 @@
-import { placeLabels } from '../../../src/engine/export/coverLabels';
+import { layoutLabels } from '../../../src/engine/export/coverLabels';
 
-function placeTwoLabels(secondTop) {
+function layoutTwoLabels(secondTop) {
   const covers = [
     { label: '[NAME_1]', rects: [{ x: 0, y: 0, width: 200, height: 30 }] },
     { label: '[NAME_2]', rects: [{ x: 20, y: secondTop, width: 200, height: 30 }] },
   ];
-  return placeLabels(covers, { rotation: 0, skewDegrees: 0, maxFontSize: 40 }).map(
+  return layoutLabels(covers, { rotation: 0, skewDegrees: 0, maxFontSize: 40 }).map(
     ({ text }) => text,
   );
 }
 
 test('covers on consecutive lines both get a label', () => {
-  expect(placeTwoLabels(26)).toEqual(['[NAME_1]', '[NAME_2]']);
+  expect(layoutTwoLabels(26)).toEqual(['[NAME_1]', '[NAME_2]']);
 });
 
 test('a label that would overlap another is left out', () => {
-  expect(placeTwoLabels(8)).toEqual(['[NAME_1]']);
+  expect(layoutTwoLabels(8)).toEqual(['[NAME_1]']);
 });

@@ -9,7 +9,7 @@ import { drawImage } from '../imaging/pageImage';
 import { getPlaceholderLabel } from '../placeholders/placeholderSyntax';
 import { getDetectionBoxes, getDetectionMarks } from '../redaction/coverage';
 import { isSpanInside } from '../redaction/propagation';
-import { BASE_FONT_SIZE, drawLabel, placeLabels } from './coverLabels';
+import { BASE_FONT_SIZE, drawLabel, layoutLabels } from './coverLabels';
 import { encodeStraightened, getStraightening } from './straightening';
 import type { ExportRuntime } from './typefaces';
 
@@ -48,7 +48,7 @@ export async function burnInPage(
   const maxFontSize = Math.max(page.width, page.height) * MAX_LABEL_TO_PAGE_RATIO;
   const straightening = getStraightening(page);
   const { skewDegrees } = straightening;
-  const labels = placeLabels(covers, { rotation, skewDegrees, maxFontSize });
+  const labels = layoutLabels(covers, { rotation, skewDegrees, maxFontSize });
   return withDisposalScope(async (track) => {
     const font = track(skia.Font(await loadTypeface('mono'), BASE_FONT_SIZE));
     const paint = track(skia.Paint());

@@ -6,7 +6,7 @@ type Cover = { label: string; rects: SkRect[] };
 
 type LabelStyle = { rotation: Rotation; skewDegrees: number; maxFontSize: number };
 
-type PlacedLabel = { text: string; center: Point; fontSize: number; degrees: number };
+type PositionedLabel = { text: string; center: Point; fontSize: number; degrees: number };
 
 /** Labels are scaled from this size, since small sizes round each glyph's advance. */
 export const BASE_FONT_SIZE = 100;
@@ -14,7 +14,7 @@ export const BASE_FONT_SIZE = 100;
 const MONO_ADVANCE = 0.6;
 const HALF_CAP_HEIGHT = 0.36;
 
-function placeLabel({ label, rects }: Cover, style: LabelStyle): PlacedLabel {
+function layoutLabel({ label, rects }: Cover, style: LabelStyle): PositionedLabel {
   const getFontSize = (bounds: SkRect): number => {
     const { width, height } = getUnskewedSize(bounds, style.skewDegrees);
     const [length, thickness] = style.rotation % 180 === 0 ? [width, height] : [height, width];
@@ -30,7 +30,7 @@ function placeLabel({ label, rects }: Cover, style: LabelStyle): PlacedLabel {
   };
 }
 
-function areOverlapping(first: PlacedLabel, second: PlacedLabel): boolean {
+function areOverlapping(first: PositionedLabel, second: PositionedLabel): boolean {
   const angle = (first.degrees * Math.PI) / 180;
   const x = second.center.x - first.center.x;
   const y = second.center.y - first.center.y;
@@ -41,11 +41,11 @@ function areOverlapping(first: PlacedLabel, second: PlacedLabel): boolean {
   );
 }
 
-/** Gives each cover a label in its roomiest box, unless that would overlap an earlier label. */
-export function placeLabels(covers: Cover[], style: LabelStyle): PlacedLabel[] {
-  const labels: PlacedLabel[] = [];
+/** Gives each cover a label in the box that fits it best, unless that would overlap an earlier label. */
+export function layoutLabels(covers: Cover[], style: LabelStyle): PositionedLabel[] {
+  const labels: PositionedLabel[] = [];
   for (const cover of covers) {
-    const label = placeLabel(cover, style);
+    const label = layoutLabel(cover, style);
     if (!labels.some((other) => areOverlapping(other, label))) labels.push(label);
   }
   return labels;
@@ -53,7 +53,7 @@ export function placeLabels(covers: Cover[], style: LabelStyle): PlacedLabel[] {
 
 export function drawLabel(
   canvas: SkCanvas,
-  label: PlacedLabel,
+  label: PositionedLabel,
   paint: SkPaint,
   font: SkFont,
 ): void {
