@@ -1,4 +1,4 @@
-import { randomBytes } from 'node:crypto';
+import { createRandom } from '../../../evaluation/imaging/random';
 import { nodeInference } from '../../../evaluation/runtime/nodeInference';
 import { createRectifier } from '../../../src/engine/imaging/rectifier';
 import { FULL_FRAME } from '../../../src/engine/imaging/scanner';
@@ -14,7 +14,9 @@ async function stretchPixels(pixels, [photoWidth, photoHeight], [width, height])
 }
 
 test('a whole photo of several strips keeps every pixel', async () => {
-  const pixels = randomBytes(701 * 903 * 4).map((level, index) => (index % 4 === 3 ? 255 : level));
+  const pixels = createRandom('rectifier')
+    .getBytes(701 * 903 * 4)
+    .map((level, index) => (index % 4 === 3 ? 255 : level));
   expect(Buffer.compare(await stretchPixels(pixels, [701, 903], [701, 903]), pixels)).toBe(0);
 });
 

@@ -2,6 +2,7 @@ import { degrees, grayscale, setCharacterSpacing } from '@cantoo/pdf-lib';
 import { createNodeEngine } from '../../../evaluation/runtime/nodeEngine';
 import { rotatePageClockwise } from '../../../src/engine/imaging/jpegRendering';
 import { createRecognizer } from '../../../src/engine/recognition/createRecognizer';
+import { interceptModel } from '../../../test/brokenInference';
 import { drawPage, recognizePage } from '../../../test/recognition/drawnPages';
 
 /** Its short words hold every character of the values below, which therefore are never samples. */
@@ -48,16 +49,8 @@ describe('visible words', () => {
   });
 
   test('in a ruled table need no line detection', async () => {
-    const usedModels = new Set();
-    const loadBundledModel = async (assetPath) => {
-      const session = await engine.inference.loadBundledModel(assetPath);
-      const run = (inputs) => {
-        usedModels.add(assetPath);
-        return session.run(inputs);
-      };
-      return { ...session, run };
-    };
-    const inference = { ...engine.inference, loadBundledModel };
+    const onDetectorRun = jest.fn();
+    const inference = interceptModel(engine.inference, 'line-detector.onnx', onDetectorRun);
     const watchedEngine = { ...engine, recognizer: createRecognizer({ ...engine, inference }) };
     const page = await drawSamplesAnd((pdf) => {
       for (const x of [60, 200]) {
@@ -67,9 +60,11 @@ describe('visible words', () => {
       }
     });
     await recognizePage(watchedEngine, page);
-    usedModels.clear();
+    // The first use ran the known-answer test.
+    expect(onDetectorRun).toHaveBeenCalled();
+    onDetectorRun.mockClear();
     await recognizePage(watchedEngine, page);
-    expect(usedModels).not.toContain('line-detector.onnx');
+    expect(onDetectorRun).not.toHaveBeenCalled();
   });
 
   test('are found after the user rotates the page', async () => {
