@@ -19,8 +19,7 @@ from imaging.scanner_graphs import (
     SharpnessGraph,
     to_color_planes,
 )
-from recognition.alphabet import REPOSITORY_ROOT
-from recognition.onnx_export import export_graph
+from recognition.onnx_export import MODEL_DIRECTORY, export_graph
 
 MIN_GRAPHIC_PROBABILITY = 0.3
 
@@ -104,7 +103,7 @@ def main() -> None:
     parser = argparse.ArgumentParser(description=__doc__)
     parser.add_argument("--page-finder", type=Path)
     parser.add_argument("--graphics-segmenter", type=Path)
-    parser.add_argument("--output-directory", type=Path, default=REPOSITORY_ROOT / "assets/models")
+    parser.add_argument("--output-directory", type=Path, default=MODEL_DIRECTORY)
     arguments = parser.parse_args()
     directory = arguments.output_directory
     export_measuring_graphs(directory)

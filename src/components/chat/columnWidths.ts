@@ -1,3 +1,5 @@
+import { clampValue } from '../../engine/primitives/boxGeometry';
+import { sumValues } from '../../engine/primitives/statistics';
 import type { AnswerRun } from '../../types/chat';
 
 /** In points. It is that of a digit, so that an amount fits on one line. */
@@ -8,11 +10,11 @@ const MAX_LINE_LENGTH = 14;
 
 export function estimateColumnWidths(rows: AnswerRun[][][], fontScale: number): number[] {
   return rows[0].map((_, columnIndex) => {
-    const lengths = rows.map((cells) =>
-      cells[columnIndex].reduce((length, run) => length + run.text.length, 0),
-    );
+    const lengths = rows.map((cells) => sumValues(cells[columnIndex], (run) => run.text.length));
     return (
-      Math.min(Math.max(...lengths, MIN_LINE_LENGTH), MAX_LINE_LENGTH) * CHARACTER_WIDTH * fontScale
+      clampValue(Math.max(...lengths), MIN_LINE_LENGTH, MAX_LINE_LENGTH) *
+      CHARACTER_WIDTH *
+      fontScale
     );
   });
 }

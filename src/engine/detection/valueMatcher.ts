@@ -1,5 +1,6 @@
 import type { PrivateValue } from '../../types/detection';
 import type { TextSpan } from '../../types/page';
+import { countDigits } from '../primitives/digits';
 import { findSpanIndex, getTextBefore } from '../primitives/spans';
 import { hasNameContext } from './matching/nameContext';
 import { createPatternIndex, MAX_SIMILAR_LENGTH, type PatternIndex } from './matching/patternIndex';
@@ -7,7 +8,7 @@ import { createPatterns, type Pattern } from './matching/patterns';
 import { cleanText } from './text/cleanText';
 import { isCommonWord } from './text/nameWords';
 import { type ParsedText, parseText } from './text/parseText';
-import { countDigits, hasDigit, isCapitalized, type Token } from './text/tokens';
+import { hasDigit, isCapitalized, type Token } from './text/tokens';
 
 /** The matched text can differ from `source.value`: a surname alone, or a misread number. */
 type ValueMatch = TextSpan & { source: PrivateValue };

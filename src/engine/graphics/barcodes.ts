@@ -2,6 +2,7 @@ import type { Box } from '../../types/geometry';
 import type { PageText } from '../../types/page';
 import { mergeOverlappingBoxes, scaleBox } from '../primitives/boxOperations';
 import type { Run } from '../primitives/maskRuns';
+import { getSpanText } from '../primitives/spans';
 import { isKnownWord } from '../recognition/spelling';
 import {
   countCells,
@@ -22,7 +23,7 @@ const MIN_WORD_CONFIDENCE = 0.3;
 const MIN_CERTAIN_WORD_CONFIDENCE = 0.95;
 const MIN_WORD_LENGTH = 3;
 const BAR_LIKE_TEXT = /[Iil1|!]{3}/;
-/** From afar, so does dense text. */
+/** In the overview, dense text resembles a code. */
 const MAX_PRINT_PROBABILITY = 0.1;
 /** In cells. A single row of pixels is enough to decode a linear barcode. */
 const MARGIN = 1;
@@ -40,7 +41,7 @@ export function findBarcodes(
 ): Box[] {
   const printedWords = words
     .filter(({ charStart, charEnd }) => charEnd - charStart >= MIN_WORD_LENGTH)
-    .filter(({ charStart, charEnd }) => !resemblesBars(text.slice(charStart, charEnd)));
+    .filter((word) => !resemblesBars(getSpanText(text, word)));
   const isBarcode = (region: Run[]): boolean => {
     const isLikely = getMeanProbability(detail, 'barcode', region) >= MIN_LIKELY_PROBABILITY;
     const minConfidence = isLikely ? MIN_CERTAIN_WORD_CONFIDENCE : MIN_WORD_CONFIDENCE;

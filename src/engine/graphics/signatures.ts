@@ -2,6 +2,7 @@ import type { Box } from '../../types/geometry';
 import type { PageText } from '../../types/page';
 import { isOverlapping, mergeOverlappingBoxes } from '../primitives/boxOperations';
 import type { Run } from '../primitives/maskRuns';
+import { getSpanText } from '../primitives/spans';
 import {
   countCells,
   findRegions,
@@ -29,7 +30,7 @@ const MAX_LABEL_DISTANCE = 6;
 
 /** Finds signatures by their look and their label, whatever was read in them. */
 export function findSignatures(segmentation: Segmentation, { text, words }: PageText): Signatures {
-  const labels = words.filter((word) => LABEL.test(text.slice(word.charStart, word.charEnd)));
+  const labels = words.filter((word) => LABEL.test(getSpanText(text, word)));
 
   function isLabelled(region: Run[]): boolean {
     const surroundings = getRegionBox(segmentation, region, MAX_LABEL_DISTANCE);

@@ -1,4 +1,5 @@
 import type { Mark, MarkedText, Segment } from '../../types/protectedText';
+import { getSpanText } from '../primitives/spans';
 import type { TokenMap } from './tokenMap';
 
 /** Returns the covered marks, sorted, with overlapping ones merged under the first one's type. */
@@ -15,7 +16,7 @@ function mergeCoveredMarks({ text, marks }: MarkedText): Mark[] {
       mergedMarks.push({ ...mark });
     }
   }
-  return mergedMarks.map((mark) => ({ ...mark, value: text.slice(mark.charStart, mark.charEnd) }));
+  return mergedMarks.map((mark) => ({ ...mark, value: getSpanText(text, mark) }));
 }
 
 /** A segment that the app adds, such as a heading, and that stands for no clear text. */

@@ -18,7 +18,7 @@ export type GrayPage = GrayImage & { inkedRegions: Box[] };
 export type GrayPageReader = (image: SkImage) => Promise<GrayPage>;
 
 /** The pyramid halves the page twice, so up to three last rows and columns are left out. */
-const BLOCK_SIDE = 4;
+export const BLOCK_SIDE = 4;
 /** training/recognition/gray_pyramid.py takes its RGBA input in rows of this length. */
 const BYTES_PER_INPUT_ROW = 64;
 const INKED_CELL_SIDE = 16;

@@ -2,7 +2,7 @@ import type { Box } from '../../types/geometry';
 import type { PageText, TextSpan, Word } from '../../types/page';
 import { rotateBox, toRotation } from '../imaging/rotation';
 import { clampValue, createBoxFromCorners, getEnclosingBox } from '../primitives/boxGeometry';
-import { findSpanIndex } from '../primitives/spans';
+import { findSpanIndex, getSpanText } from '../primitives/spans';
 
 /** Distances in heights of the word. */
 const SIDE_PADDING = 0.16;
@@ -45,7 +45,7 @@ function getWordPiece(page: PageText, word: Word, span: TextSpan): Piece {
       unit: 0,
     };
   }
-  const text = page.text.slice(word.charStart, word.charEnd);
+  const text = getSpanText(page.text, word);
   const start = Math.min(...estimatePrefixShares(text, span.charStart - word.charStart));
   const end = Math.max(...estimatePrefixShares(text, span.charEnd - word.charStart));
   const unit = (w * layoutHeight) / layoutWidth;

@@ -4,6 +4,7 @@ import type { Box } from '../../types/geometry';
 import type { TextSpan, Word } from '../../types/page';
 import type { Mark, MarkedText } from '../../types/protectedText';
 import type { RecognizedTaxForm } from '../../types/taxForm';
+import { getSpanText } from '../primitives/spans';
 import { getSpanBoxes } from '../recognition/spanBoxes';
 
 /** A box must reach this share of a word's text height into it, on both axes, to cover it. */
@@ -54,7 +55,7 @@ export function getDetectionMarks(page: AnalyzedPage, detection: Detection): Mar
     ? findSpansUnderBoxes(page, detection.boxes)
     : [{ charStart, charEnd }];
   return spans.map((span) => {
-    const value = page.analysis.pageText.text.slice(span.charStart, span.charEnd);
+    const value = getSpanText(page.analysis.pageText.text, span);
     return { type, subtype, redacted, value, ...span };
   });
 }

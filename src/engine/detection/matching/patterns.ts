@@ -1,7 +1,8 @@
 import type { PrivateValue } from '../../../types/detection';
+import { countDigits } from '../../primitives/digits';
 import { LEGAL_FORMS, NAME_PARTICLES, NAME_SUFFIXES, NAME_TITLES } from '../text/nameWords';
 import { parseText } from '../text/parseText';
-import { countDigits, hasDigit, isCapitalized, type Token } from '../text/tokens';
+import { hasDigit, isCapitalized, type Token } from '../text/tokens';
 
 /** A value, or a part that identifies it alone, such as a surname. */
 export type Pattern = {

@@ -1,3 +1,4 @@
+import { getSpanText } from '../../primitives/spans';
 import { type Candidate, matchCandidates } from '../candidate';
 import type { PageLayout } from '../text/layout';
 
@@ -39,7 +40,7 @@ export function detectAddresses({ text }: PageLayout): Candidate[] {
     const before = text.slice(Math.max(0, line.charStart - MAX_CITY_LENGTH), line.charStart);
     const city = CITY_WITH_COMMA.exec(before);
     if (city) return { ...line, charStart: line.charStart - city[0].length };
-    const value = text.slice(line.charStart, line.charEnd);
+    const value = getSpanText(text, line);
     const followsCity = /[A-Z]{3} $/.test(before) && /^..\s/.test(value);
     return followsCity && !AMBIGUOUS_STATE.test(value) ? line : [];
   });

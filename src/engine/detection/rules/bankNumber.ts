@@ -1,7 +1,7 @@
+import { countDigits } from '../../primitives/digits';
 import { getSpanText } from '../../primitives/spans';
 import { type Candidate, matchCandidates } from '../candidate';
 import type { PageLayout } from '../text/layout';
-import { countDigits } from '../text/tokens';
 
 /** Only the bank code can be all letters, which keeps a following word out of the match. */
 const IBAN =

@@ -1,10 +1,11 @@
+import { countDigits } from '../../primitives/digits';
 import { getSpanText } from '../../primitives/spans';
 import type { Candidate, ValueKind } from '../candidate';
 import type { LabelFinder, NumberLabel } from '../labels/findLabel';
 import type { PageLayout } from '../text/layout';
 import { isCommonWord } from '../text/nameWords';
 import type { NumberRun } from '../text/numberRuns';
-import { countDigits, Gap } from '../text/tokens';
+import { Gap } from '../text/tokens';
 import { isPublicNumber } from './publicNumber';
 
 const LOCAL_PHONE = /^\d{3}[-. ]?\d{4}$|^[\d\-. ]{10,16}$/;

@@ -1,7 +1,7 @@
+import { countDigits } from '../../primitives/digits';
 import { getSpanText, overlapsAny } from '../../primitives/spans';
 import { type Candidate, matchCandidates } from '../candidate';
 import type { PageLayout } from '../text/layout';
-import { countDigits } from '../text/tokens';
 
 const DIGIT = '[\\dOoIlSB]';
 const SEPARATOR = '(?: ?[-./·] ?\\n?|[ \\n])';

@@ -1,10 +1,10 @@
 import type { TextSpan } from '../../../types/page';
+import { countDigits } from '../../primitives/digits';
 import { getSpanText, overlapsAny } from '../../primitives/spans';
 import { type Candidate, joinCandidates, type ValueKind } from '../candidate';
 import type { NumberLabel } from '../labels/findLabel';
 import type { PageLayout } from '../text/layout';
 import { DIGIT_GROUP } from '../text/numberRuns';
-import { countDigits } from '../text/tokens';
 import type { LabelledRun } from './labelledNumber';
 import { isPublicNumber } from './publicNumber';
 

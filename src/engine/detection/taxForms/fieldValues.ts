@@ -1,10 +1,11 @@
 import type { Box } from '../../../types/geometry';
 import type { TextSpan } from '../../../types/page';
 import { getEnclosingBox } from '../../primitives/boxGeometry';
+import { countDigits } from '../../primitives/digits';
 import { getSpanText, overlapsAny } from '../../primitives/spans';
 import { type Candidate, joinCandidates } from '../candidate';
 import type { PageLayout } from '../text/layout';
-import { countDigits, hasDigit } from '../text/tokens';
+import { hasDigit } from '../text/tokens';
 import { type FieldRegion, isNumberField } from './fieldRegions';
 import { FIELD_KINDS } from './formDefinitions';
 

@@ -1,6 +1,7 @@
 import type { Box } from '../../../types/geometry';
 import type { PageText, Word } from '../../../types/page';
 import { clampValue, createBoxFromCorners } from '../../primitives/boxGeometry';
+import { WHOLE_PAGE } from '../../primitives/boxOperations';
 
 /** Words farther than this from the region, in line heights, have little weight in its mapping. */
 const NEIGHBORHOOD_RADIUS = 12;
@@ -48,7 +49,7 @@ export function mapToPage({ words }: PageText, region: Box): Box {
   const [meanX, meanY] = [sumX / totalWeight, sumY / totalWeight];
   const [xx, xy, yy] = [sumXX - sumX * meanX, sumXY - sumX * meanY, sumYY - sumY * meanY];
   const determinant = xx * yy - xy * xy;
-  if (determinant <= MIN_RELATIVE_DETERMINANT * sumXX * sumYY) return { x: 0, y: 0, w: 1, h: 1 };
+  if (determinant <= MIN_RELATIVE_DETERMINANT * sumXX * sumYY) return WHOLE_PAGE;
   const mapEdges = ({ sum, withX, withY }: Moments): number[] => {
     const [centeredWithX, centeredWithY] = [withX - sum * meanX, withY - sum * meanY];
     const slopeX = (centeredWithX * yy - centeredWithY * xy) / determinant;

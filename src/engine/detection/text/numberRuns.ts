@@ -112,7 +112,7 @@ export function findNumberRuns(layout: PageLayout, excluded: TextSpan[]): Number
 }
 
 function isQuantity(text: string, group: TextSpan): boolean {
-  const number = /^[1-9]\d{0,6}(?:[-/]\d{1,6})?/.exec(text.slice(group.charStart, group.charEnd));
+  const number = /^[1-9]\d{0,6}(?:[-/]\d{1,6})?/.exec(getSpanText(text, group));
   if (!number) return false;
   const numberEnd = group.charStart + number[0].length;
   const hasUnit = UNIT.test(getTextAfter(text, { ...group, charEnd: numberEnd }, 12));

@@ -77,10 +77,6 @@ export function hasDigit(text: string): boolean {
   return /\d/.test(text);
 }
 
-export function countDigits(text: string): number {
-  return text.replace(/\D+/g, '').length;
-}
-
 /** Builds a set from whitespace-separated words. */
 export function createWordSet(words: string): ReadonlySet<string> {
   return new Set(words.trim().split(/\s+/));

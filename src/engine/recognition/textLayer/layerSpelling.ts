@@ -1,6 +1,7 @@
 import { distance } from 'fastest-levenshtein';
 import type { Size } from '../../../types/geometry';
 import type { TextLayerWord } from '../../../types/page';
+import { countDigits } from '../../primitives/digits';
 import { normalizeTypography } from '../alphabet';
 import { type DecodedWord, decodeWords, divideWord, type Frames, scoreText } from '../ctc';
 import type { ReadLine } from '../lineReader';
@@ -33,7 +34,6 @@ function findAlignedWords(line: TextLine, word: DecodedWord, row: LocatedWord[])
 
 /** A layer can come from another program's OCR, which turns "1" into "l" and "l" into "I". */
 function looksMisread(layerText: string, readText: string): boolean {
-  const countDigits = (text: string): number => text.replace(/\D/g, '').length;
   return (
     countDigits(layerText) < countDigits(readText) ||
     (isKnownWord(readText) && getTextPrior(layerText) < 1)

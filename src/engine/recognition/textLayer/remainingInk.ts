@@ -1,7 +1,7 @@
 import type { Box } from '../../../types/geometry';
 import { clampValue, getEnclosingBox } from '../../primitives/boxGeometry';
 import type { Tensor } from '../../runtime/inference';
-import type { GrayPage } from '../grayPage';
+import { BLOCK_SIDE, type GrayPage } from '../grayPage';
 import { findInkedRegions } from '../inkedRegions';
 import type { SearchArea } from '../lineSearch';
 import type { RecognitionModels } from '../models';
@@ -9,7 +9,7 @@ import { getRangeBounds } from '../textLine';
 import type { LayerWord } from './layerWords';
 
 /** In page pixels. A cell is a pixel of the pyramid's last level. */
-const CELL_SIDE = 4;
+const CELL_SIDE = BLOCK_SIDE;
 const ANTIALIASING_MARGIN = 1.5;
 
 /** Returns a view of the cells that `box` touches, for each of its rows. */

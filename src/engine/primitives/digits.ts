@@ -1,0 +1,3 @@
+export function countDigits(text: string): number {
+  return text.replace(/\D+/g, '').length;
+}
