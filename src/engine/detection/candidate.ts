@@ -1,5 +1,6 @@
 import type { PrivateValue } from '../../types/detection';
 import type { TextSpan } from '../../types/page';
+import { findPatternMatches } from '../primitives/patterns';
 
 export type ValueKind = Omit<PrivateValue, 'value'>;
 
@@ -8,7 +9,7 @@ export type Candidate = TextSpan & ValueKind;
 
 /** Returns a candidate of `kind` for each match of the global `pattern`. */
 export function matchCandidates(text: string, pattern: RegExp, kind: ValueKind): Candidate[] {
-  return Array.from(text.matchAll(pattern), (match) => ({
+  return findPatternMatches(text, pattern).map((match) => ({
     ...kind,
     charStart: match.index,
     charEnd: match.index + match[0].length,

@@ -1,3 +1,4 @@
+import { findPatternMatches } from '../../primitives/patterns';
 import type { Candidate } from '../candidate';
 import type { PageLayout } from '../text/layout';
 
@@ -13,7 +14,7 @@ const CREDENTIAL = new RegExp(
 /** Finds labelled passwords and user names. */
 export function detectCredentials({ text }: PageLayout): Candidate[] {
   const found: Candidate[] = [];
-  for (const { 0: whole, 1: label, 2: value, index } of text.matchAll(CREDENTIAL)) {
+  for (const { 0: whole, 1: label, 2: value, index } of findPatternMatches(text, CREDENTIAL)) {
     if (!/[A-Za-z\d]{2}/.test(value)) continue;
     const subtype = /^p/i.test(label) ? 'password' : 'username';
     const charEnd = index + whole.length;

@@ -1,4 +1,5 @@
 import type { TextSpan } from '../../../types/page';
+import { findPatternMatches } from '../../primitives/patterns';
 
 const CURRENCY_AMOUNT = String.raw`[$€£¥] ?\d{1,12}(?:,\d{3}){0,4}(?:\.\d{1,4})?(?!\d)`;
 const GROUPED = String.raw`[1-9]\d{0,2}(?:,\d{3}){1,4}(?:\.\d{1,4})?`;
@@ -13,7 +14,7 @@ const AMOUNT = new RegExp(
 
 /** Finds numbers with a currency sign, thousands separators or decimals, in order. */
 export function findAmounts(text: string): TextSpan[] {
-  return Array.from(text.matchAll(AMOUNT), (match) => ({
+  return findPatternMatches(text, AMOUNT).map((match) => ({
     charStart: match.index,
     charEnd: match.index + match[0].length,
   }));
