@@ -13,8 +13,8 @@ export function interceptModel(
       if (assetPath !== targetPath) return session;
       return {
         ...session,
-        async run(inputs) {
-          const outputs = await session.run(inputs);
+        async run(inputs, outputNames) {
+          const outputs = await session.run(inputs, outputNames);
           onRun(outputs);
           return outputs;
         },

@@ -4,8 +4,10 @@ import { type GrayPage, type PyramidLevel, selectLevel } from './grayPage';
 import type { RecognitionModels } from './models';
 import { getLineCenter, locateOffset, type TextLine } from './textLine';
 
-/** The size at which a model expects text, in pixels. */
+/** How a model expects text. The sizes are in pixels. */
 export type StripFormat = {
+  /** The cropper's output: gray levels, normalized tones, or normalized tones with dark ink. */
+  outputName: 'grayStrip' | 'strip' | 'darkStrip';
   height: number;
   rowsPerCapHeight: number;
   columnsPerCapHeight: number;
@@ -29,16 +31,13 @@ function getSegmentEdges({ line, start, columnCount }: LineCrop, format: StripFo
   return [...new Set([0, ...bends.map((bend) => clampValue(bend, 0, columnCount)), columnCount])];
 }
 
-/**
- * Straightens `crops` and sets them side by side. They must be sorted and share a pyramid level.
- * Resolves to `grayStrip` for the detector, `strip` for the reader and `darkStrip` for PP-OCR.
- */
-export function cropStrip(
+/** Straightens `crops` and sets them side by side. They must be sorted and share a pyramid level. */
+export async function cropStrip(
   { cropper }: RecognitionModels,
   page: GrayPage,
   crops: LineCrop[],
   format: StripFormat,
-): Promise<Record<string, Tensor>> {
+): Promise<Tensor> {
   const lastCrop = crops[crops.length - 1];
   const { image, scale } = selectLineLevel(page, lastCrop.line, format);
   const segmentIndexes = new Int32Array(lastCrop.firstColumn + lastCrop.columnCount);
@@ -65,10 +64,12 @@ export function cropStrip(
     (_, row) => (row + 0.5 - format.height / 2) / format.rowsPerCapHeight,
   );
   const segmentValues = new Float32Array(segments.flat());
-  return cropper.run({
+  const inputs: Record<string, Tensor> = {
     image,
     segments: { type: 'float32', data: segmentValues, dims: [segments.length, SEGMENT_LENGTH] },
     segmentIndexes: { type: 'int32', data: segmentIndexes, dims: [segmentIndexes.length] },
     rowOffsets: { type: 'float32', data: rowOffsets, dims: [format.height] },
-  });
+  };
+  const outputs = await cropper.run(inputs, [format.outputName]);
+  return outputs[format.outputName];
 }

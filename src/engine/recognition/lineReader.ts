@@ -15,7 +15,12 @@ export type ReadLine = {
 };
 
 // training/recognition/reader_samples.py generates lines with the same geometry.
-const STRIP_FORMAT: StripFormat = { height: 32, rowsPerCapHeight: 17, columnsPerCapHeight: 14 };
+const STRIP_FORMAT: StripFormat = {
+  outputName: 'strip',
+  height: 32,
+  rowsPerCapHeight: 17,
+  columnsPerCapHeight: 14,
+};
 const COLUMN_MULTIPLE = 4;
 const SEPARATOR_WIDTH = 4;
 const FRAME_WIDTH = 2;
@@ -65,7 +70,7 @@ async function readStrip(
   page: GrayPage,
   crops: LineCrop[],
 ): Promise<ReadLine[]> {
-  const { strip } = await cropStrip(models, page, crops, STRIP_FORMAT);
+  const strip = await cropStrip(models, page, crops, STRIP_FORMAT);
   const outputs = await models.reader.run({ strip });
   return crops.map(({ line, start, firstColumn, columnCount }) => {
     const firstFrame = firstColumn / FRAME_WIDTH;

@@ -8,7 +8,12 @@ import type { RecognitionModels } from './models';
 import type { LineRange, TextLine } from './textLine';
 import { checkSpelling, reconcileWord } from './wordChoice';
 
-const STRIP_FORMAT: StripFormat = { height: 48, rowsPerCapHeight: 27, columnsPerCapHeight: 27 };
+const STRIP_FORMAT: StripFormat = {
+  outputName: 'darkStrip',
+  height: 48,
+  rowsPerCapHeight: 27,
+  columnsPerCapHeight: 27,
+};
 const FRAME_WIDTH = 8;
 const CHANNEL_COUNT = 3;
 const MIN_TRUSTED_CONFIDENCE = 0.9;
@@ -32,7 +37,7 @@ export async function rereadRange(
   const step = FRAME_WIDTH / STRIP_FORMAT.columnsPerCapHeight;
   const frameCount = Math.max(2, Math.round((range.end + CROP_MARGIN - start) / step));
   const crop = { line, start, firstColumn: 0, columnCount: frameCount * FRAME_WIDTH };
-  const { darkStrip } = await cropStrip(models, page, [crop], STRIP_FORMAT);
+  const darkStrip = await cropStrip(models, page, [crop], STRIP_FORMAT);
   const outputs = await models.rereader.run({ x: repeatChannels(darkStrip) });
   const [{ data, dims }] = Object.values(outputs);
   const sourceClassCount = dims[2];

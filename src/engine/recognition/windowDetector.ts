@@ -51,7 +51,8 @@ async function detectInWindow(
   const width = Math.round(axis.length * WINDOW_CAP_HEIGHT);
   const height = WINDOW_HEIGHT * WINDOW_CAP_HEIGHT;
   const crop = { line: axis, start: 0, firstColumn: 0, columnCount: width };
-  const { grayStrip } = await cropStrip(models, page, [crop], {
+  const grayStrip = await cropStrip(models, page, [crop], {
+    outputName: 'grayStrip',
     height,
     rowsPerCapHeight: WINDOW_CAP_HEIGHT,
     columnsPerCapHeight: WINDOW_CAP_HEIGHT,

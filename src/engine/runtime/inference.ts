@@ -5,7 +5,8 @@ export type Tensor =
   | { type: 'uint8'; data: Uint8Array; dims: readonly number[] };
 
 export interface ModelSession {
-  run(inputs: Record<string, Tensor>): Promise<Record<string, Tensor>>;
+  /** Resolves to the outputs in `outputNames`, or to all of them. */
+  run(inputs: Record<string, Tensor>, outputNames?: string[]): Promise<Record<string, Tensor>>;
   release(): Promise<void>;
 }
 

@@ -11,12 +11,12 @@ export async function createOnnxSession(
 ): Promise<ModelSession> {
   const session = await onnx.InferenceSession.create(modelUri, options);
   return {
-    async run(inputs) {
+    async run(inputs, outputNames = [...session.outputNames]) {
       const feeds = Object.entries(inputs).map(([name, { type, data, dims }]) => [
         name,
         new onnx.Tensor(type, data, dims),
       ]);
-      return (await session.run(Object.fromEntries(feeds))) as Record<string, Tensor>;
+      return (await session.run(Object.fromEntries(feeds), outputNames)) as Record<string, Tensor>;
     },
     release: () => session.release(),
   };
