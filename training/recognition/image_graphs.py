@@ -6,10 +6,9 @@ from pathlib import Path
 import onnx
 import torch
 from torch import Tensor, nn
-from torch.nn import functional
 
-from recognition.gray_pyramid import MAX_BLANK_CONTRAST, build_gray_pyramid
-from recognition.layers import Pair
+from recognition.gray_pyramid import build_gray_pyramid
+from recognition.ink_finder import InkFinderGraph
 from recognition.onnx_export import IMAGE_INPUT, MODEL_DIRECTORY, export_graph
 from recognition.reader_model import normalize_lines
 
@@ -21,8 +20,6 @@ ROW_SHARES, COLUMN_SHARES = torch.cartesian_prod(
 ).split(1, 1)
 # In pixels above and below a glyph, so that a hyphen or a period has a background too.
 GLYPH_MARGIN = 1.5
-# In pixels of the quarter-size image, which makes 16 points at 200 dpi.
-MIN_RULE_LENGTH = 11
 
 
 def sample_bilinear(image: Tensor, x: Tensor, y: Tensor) -> Tensor:
@@ -81,27 +78,6 @@ class GlyphMatcherGraph(nn.Module):
         # A shift by part of a pixel gives errors of opposite signs on a stroke's two sides.
         local_errors = (errors[:, :-2] + errors[:, 1:-1] + errors[:, 2:]) / 3
         return local_errors.abs().flatten(0, 1).amax(0), contrasts
-
-
-def close_image(tones: Tensor, kernel: Pair) -> Tensor:
-    """Apply a morphological closing, which removes the dark parts that `kernel` does not fit in."""
-    padding = kernel[0] // 2, kernel[1] // 2
-    maxima = functional.max_pool2d(tones, kernel, 1, padding)
-    return -functional.max_pool2d(-maxima, kernel, 1, padding)
-
-
-class InkFinderGraph(nn.Module):
-    def forward(self, image: Tensor, mask: Tensor) -> Tensor:
-        """Mark the pixels outside `mask` that are not part of a fill or an axis-aligned rule."""
-        # The second image of the batch finds light ink. A masked pixel is never a maximum.
-        tones = torch.cat([image.float(), -image.float()]) - 1000 * mask.float()
-        horizontal_rules = close_image(tones, (1, MIN_RULE_LENGTH))
-        vertical_rules = close_image(tones, (MIN_RULE_LENGTH, 1))
-        background = close_image(horizontal_rules, (MIN_RULE_LENGTH, 1))
-        # Where two rules cross, their ink adds up.
-        ink = horizontal_rules + vertical_rules - background - tones
-        marks = (torch.maximum(ink[:1], ink[1:]) > MAX_BLANK_CONTRAST) & ~mask.bool()
-        return marks.byte()
 
 
 def main() -> None:
