@@ -1,47 +1,36 @@
 import { readFile } from 'node:fs/promises';
 import { init } from '@embedpdf/pdfium';
-import sharp from 'sharp';
+import { bufferSize, compressSync, FORMAT_RGBX, SAMP_420 } from '@julusian/jpeg-turbo';
 import {
   createPdfiumRasterizer,
   PAGE_JPEG_QUALITY,
   type PixelEncoder,
 } from '../../src/engine/import/pdfium/pdfiumRasterizer';
 import type { PdfRasterizer } from '../../src/engine/import/pdfRasterizer';
+import { createLazyLoader } from '../../src/engine/runtime/lazyLoader';
 
 /** A native JPEG encoder with the settings of the WebView's canvas, which does this on the phone. */
 function createPixelEncoder(): PixelEncoder {
-  // A copy into new memory takes five times as long.
-  let spareBuffer: Uint8Array | undefined;
-  return async (pixels, size) => {
-    const buffer =
-      spareBuffer?.length === pixels.length ? spareBuffer : new Uint8Array(pixels.length);
-    spareBuffer = undefined;
-    buffer.set(pixels);
-    const jpeg = await sharp(buffer, { raw: { ...size, channels: 4 } })
-      .removeAlpha()
-      .jpeg({ quality: PAGE_JPEG_QUALITY, optimiseCoding: false })
-      .toBuffer();
-    spareBuffer = buffer;
-    return new Uint8Array(jpeg);
+  // The encoder needs room for the worst case, which is many times the size of a page's file.
+  let output = Buffer.alloc(0);
+  return async ({ buffer, byteOffset, length }, size) => {
+    const options = {
+      ...size,
+      format: FORMAT_RGBX,
+      subsampling: SAMP_420,
+      quality: PAGE_JPEG_QUALITY,
+    };
+    if (output.length < bufferSize(options)) output = Buffer.alloc(bufferSize(options));
+    return new Uint8Array(compressSync(Buffer.from(buffer, byteOffset, length), output, options));
   };
-}
-
-async function loadRasterizer(): Promise<PdfRasterizer> {
-  // sharp's cache would keep the pixels of earlier pages in memory.
-  sharp.cache(false);
-  sharp.concurrency(1);
-  const wasm = await readFile(require.resolve('@embedpdf/pdfium/pdfium.wasm'));
-  const pdfium = await init({ wasmBinary: new Uint8Array(wasm).buffer });
-  return createPdfiumRasterizer(pdfium, createPixelEncoder());
 }
 
 /** PDFium loads when the first PDF is opened. */
 export function createNodePdfRasterizer(): PdfRasterizer {
-  let loading: Promise<PdfRasterizer> | undefined;
-  return {
-    async open(bytes, password) {
-      loading ??= loadRasterizer();
-      return (await loading).open(bytes, password);
-    },
-  };
+  const loadRasterizer = createLazyLoader(async () => {
+    const wasm = await readFile(require.resolve('@embedpdf/pdfium/pdfium.wasm'));
+    const pdfium = await init({ wasmBinary: new Uint8Array(wasm).buffer });
+    return createPdfiumRasterizer(pdfium, createPixelEncoder());
+  });
+  return { open: async (bytes, password) => (await loadRasterizer()).open(bytes, password) };
 }
