@@ -12,7 +12,15 @@ const { outputFiles } = await build({
   entryPoints: [entryPath],
   bundle: true,
   platform: 'node',
-  packages: 'external',
+  mainFields: ['module', 'main'],
+  // These packages read files that lie beside their code.
+  external: [
+    'onnxruntime-node',
+    '@julusian/jpeg-turbo',
+    'canvaskit-wasm',
+    '@embedpdf/pdfium',
+    '@expo-google-fonts/*',
+  ],
   write: false,
 });
 await stop();
