@@ -1,5 +1,4 @@
 import type { Box, Point } from '../../types/geometry';
-import { createBoxFromCorners, getEnclosingBox } from '../primitives/boxGeometry';
 
 /** A point on a line's center, halfway up its capitals. All values are in page pixels. */
 export type CenterPoint = Point & { capHeight: number };
@@ -9,6 +8,9 @@ export type CenterPoint = Point & { capHeight: number };
  * distance along the line from its first ink, in cap heights. `length` is the last offset.
  */
 export type TextLine = { knots: (CenterPoint & { offset: number })[]; length: number };
+
+/** A point on a line's center, and the vector from there that points one cap height down. */
+type LinePosition = CenterPoint & { downX: number; downY: number };
 
 /** A stretch of a line between two offsets. */
 export type LineRange = { start: number; end: number };
@@ -51,11 +53,7 @@ export function hasSimilarAngle(line: TextLine, angle: number): boolean {
   return Math.abs(Math.sin(getLineAngle(line) - angle)) < Math.sin(Math.PI / 12);
 }
 
-/** Returns the center at `offset`, and the vector from there that points one cap height down. */
-export function locateOffset(
-  { knots }: TextLine,
-  offset: number,
-): CenterPoint & { downX: number; downY: number } {
+export function locateOffset({ knots }: TextLine, offset: number): LinePosition {
   let index = 1;
   while (index < knots.length - 1 && knots[index].offset < offset) index++;
   const from = knots[index - 1];
@@ -78,20 +76,25 @@ export function getLineCenter(line: TextLine): CenterPoint {
   return locateOffset(line, line.length / 2);
 }
 
+function moveDown({ x, y, downX, downY }: LinePosition, depth: number): Point {
+  return { x: x + downX * depth, y: y + downY * depth };
+}
+
 function keepPoint(point: Point): Point {
   return point;
 }
 
 /** Returns the bounds of the text in `range`, after `transform` is applied to its corners. */
 export function getRangeBounds(line: TextLine, range: LineRange, transform = keepPoint): Box {
-  const sides = [range.start, range.end].map((offset) => {
-    const { x, y, downX, downY } = locateOffset(line, offset);
-    return createBoxFromCorners(
-      transform({ x: x - downX * ASCENT, y: y - downY * ASCENT }),
-      transform({ x: x + downX * DESCENT, y: y + downY * DESCENT }),
-    );
-  });
-  return getEnclosingBox(sides);
+  const start = locateOffset(line, range.start);
+  const end = locateOffset(line, range.end);
+  const a = transform(moveDown(start, -ASCENT));
+  const b = transform(moveDown(start, DESCENT));
+  const c = transform(moveDown(end, -ASCENT));
+  const d = transform(moveDown(end, DESCENT));
+  const x = Math.min(a.x, b.x, c.x, d.x);
+  const y = Math.min(a.y, b.y, c.y, d.y);
+  return { x, y, w: Math.max(a.x, b.x, c.x, d.x) - x, h: Math.max(a.y, b.y, c.y, d.y) - y };
 }
 
 /** Returns the offset of `point` along the line's chord, and its distance below, in cap heights. */

@@ -26,8 +26,12 @@ function getCellRows({ data, dims }: Tensor, { x, y, w, h }: Box): Tensor['data'
 }
 
 function getInkBox({ glyphs, left, right }: LayerWord): Box {
-  const top = Math.min(...glyphs.map((glyph) => glyph.top));
-  const bottom = Math.max(...glyphs.map((glyph) => glyph.bottom));
+  let top = Infinity;
+  let bottom = -Infinity;
+  for (const glyph of glyphs) {
+    top = Math.min(top, glyph.top);
+    bottom = Math.max(bottom, glyph.bottom);
+  }
   return {
     x: left - ANTIALIASING_MARGIN,
     y: top - ANTIALIASING_MARGIN,

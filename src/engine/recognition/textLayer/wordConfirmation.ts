@@ -42,12 +42,15 @@ async function confirmByReading(
 function selectSamples(words: LayerWord[], references: References): LayerWord[] {
   const shapes = new Map<number, { id: number; count: number; shortestWord: LayerWord }>();
   for (const word of words) {
-    word.glyphs.forEach(({ shapeId: id }) => {
-      const shape = shapes.get(id) ?? { id, count: 0, shortestWord: word };
-      shape.count++;
-      if (word.text.length < shape.shortestWord.text.length) shape.shortestWord = word;
-      if (!references.has(id)) shapes.set(id, shape);
-    });
+    for (const { shapeId: id } of word.glyphs) {
+      const shape = shapes.get(id);
+      if (shape) {
+        shape.count++;
+        if (word.text.length < shape.shortestWord.text.length) shape.shortestWord = word;
+      } else if (!references.has(id)) {
+        shapes.set(id, { id, count: 1, shortestWord: word });
+      }
+    }
   }
   const samples: LayerWord[] = [];
   // The words that hold the rare shapes bring most of the common ones with them.
