@@ -36,7 +36,7 @@ export function createTextPage(skia: SkiaApi, text: string): PageImage {
 }
 
 const fakeRecognizer: Recognizer = {
-  async recognize(_image, [{ text }]) {
+  async recognize(_image, { textLayer: [{ text }] }) {
     if (text === FAILING_PAGE_TEXT) throw new Error('The page text is FAILING_PAGE_TEXT');
     return layoutPlainText(text);
   },

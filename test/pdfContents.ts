@@ -17,7 +17,7 @@ export async function recognizePdf(engine: Engine, pdf: Uint8Array): Promise<str
   const texts: string[] = [];
   for (const page of await readPdfPages(engine, pdf)) {
     const image = decodeImage(engine.skia, page.bytes);
-    texts.push((await engine.recognizer.recognize(image, [])).text);
+    texts.push((await engine.recognizer.recognize(image, { textLayer: [] })).text);
     image.dispose();
   }
   return texts.join('\n');

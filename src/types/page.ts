@@ -16,6 +16,9 @@ export type GlyphRun = {
 /** A word of a PDF's own text. It is untrusted until checked against the rendered pixels. */
 export type TextLayerWord = { text: string; box: Box; run?: GlyphRun };
 
+/** The rows of pixels from `top` up to, but not including, `bottom`. */
+export type RowRange = { top: number; bottom: number };
+
 /** One page as a viewer shows it: an opaque RGB or gray JPEG or PNG with no metadata. */
 export type PageImage = {
   bytes: Uint8Array;
@@ -25,6 +28,8 @@ export type PageImage = {
   widthPoints: number;
   heightPoints: number;
   textLayer: TextLayerWord[];
+  /** Known for a rendered PDF page. All other rows are white. The edges are multiples of 16. */
+  inkedRows?: RowRange[];
 };
 
 export type TextSpan = { charStart: number; charEnd: number };

@@ -26,7 +26,7 @@ export function recognizePage(
   signal?: AbortSignal,
 ): Promise<PageText> {
   const image = decodeImage(engine.skia, page.bytes);
-  return engine.recognizer.recognize(image, page.textLayer, signal).finally(() => image.dispose());
+  return engine.recognizer.recognize(image, page, signal).finally(() => image.dispose());
 }
 
 /** Returns the share of the dark pixels of `page` that lie under `boxes`. */

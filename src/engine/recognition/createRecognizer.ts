@@ -27,10 +27,10 @@ export function createRecognizer({
   );
 
   return {
-    async recognize(image, textLayer, signal) {
+    async recognize(image, { textLayer, inkedRows }, signal) {
       const models = await loadModels();
       await yieldToEventLoop(signal);
-      const page = await readGrayPage(image);
+      const page = await readGrayPage(image, inkedRows);
       const { rotation, lines } = await readUprightPage(models, page, textLayer, signal);
       if (lines) return buildPageText(lines, page, rotation);
 

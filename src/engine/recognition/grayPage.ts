@@ -1,5 +1,6 @@
 import type { SkImage } from '@shopify/react-native-skia';
 import type { Box, Size } from '../../types/geometry';
+import type { RowRange } from '../../types/page';
 import { readRgbaPixels } from '../imaging/pageImage';
 import { clampValue } from '../primitives/boxGeometry';
 import type { InferenceRuntime, ModelSession, Tensor } from '../runtime/inference';
@@ -15,18 +16,20 @@ export type GrayImage = Size & { levels: PyramidLevel[] };
 /** Outside `inkedRegions`, which are in pixels, the page is blank. */
 export type GrayPage = GrayImage & { inkedRegions: Box[] };
 
-export type GrayPageReader = (image: SkImage) => Promise<GrayPage>;
+/** With `inkedRows`, all other rows are taken to be white. */
+export type GrayPageReader = (image: SkImage, inkedRows?: RowRange[]) => Promise<GrayPage>;
 
 /** The pyramid halves the page twice, so up to three last rows and columns are left out. */
 export const BLOCK_SIDE = 4;
 /** training/recognition/gray_pyramid.py takes its RGBA input in rows of this length. */
 const BYTES_PER_INPUT_ROW = 64;
 const INKED_CELL_SIDE = 16;
+const WHITE = 255;
 const OUTPUTS = [
-  { name: 'full', reduction: 1 },
-  { name: 'half', reduction: 2 },
-  { name: 'quarter', reduction: BLOCK_SIDE },
-  { name: 'inkedCells', reduction: INKED_CELL_SIDE },
+  { name: 'full', reduction: 1, blankValue: WHITE },
+  { name: 'half', reduction: 2, blankValue: WHITE },
+  { name: 'quarter', reduction: BLOCK_SIDE, blankValue: WHITE },
+  { name: 'inkedCells', reduction: INKED_CELL_SIDE, blankValue: 0 },
 ];
 const PIXELS_PER_STRIP = 400_000;
 const KNOWN_GRAY_LEVEL = 200;
@@ -48,19 +51,34 @@ async function givesKnownAnswer(session: ModelSession): Promise<boolean> {
   return quarter.data[0] === KNOWN_GRAY_LEVEL;
 }
 
-function createGrayTensor({ width, height }: Size, reduction: number): Tensor {
+function createGrayTensor({ width, height }: Size, reduction: number, value: number): Tensor {
   const dims = [1, 1, Math.ceil(height / reduction), Math.ceil(width / reduction)];
-  return { type: 'uint8', data: new Uint8Array(dims[2] * dims[3]), dims };
+  return { type: 'uint8', data: new Uint8Array(dims[2] * dims[3]).fill(value), dims };
+}
+
+function splitRows({ top, bottom }: RowRange, { width, height }: Size): RowRange[] {
+  const stripHeight = Math.ceil(PIXELS_PER_STRIP / width / INKED_CELL_SIDE) * INKED_CELL_SIDE;
+  const end = Math.min(bottom, height);
+  const strips: RowRange[] = [];
+  for (let row = top; row < end; row += stripHeight) {
+    strips.push({ top: row, bottom: Math.min(row + stripHeight, end) });
+  }
+  return strips;
 }
 
 /** Works in strips, so that the page is never in JavaScript's memory at four bytes a pixel. */
-async function convertImage(session: ModelSession, image: SkImage): Promise<GrayPage> {
+async function convertImage(
+  session: ModelSession,
+  image: SkImage,
+  inkedRows: RowRange[] = [{ top: 0, bottom: image.height() }],
+): Promise<GrayPage> {
   const [width, height] = [image.width(), image.height()];
   const size = { width: width - (width % BLOCK_SIDE), height: height - (height % BLOCK_SIDE) };
-  const tensors = OUTPUTS.map(({ reduction }) => createGrayTensor(size, reduction));
-  const stripHeight = Math.ceil(PIXELS_PER_STRIP / width / INKED_CELL_SIDE) * INKED_CELL_SIDE;
-  for (let top = 0; top < size.height; top += stripHeight) {
-    const stripSize = { width: size.width, height: Math.min(stripHeight, size.height - top) };
+  const tensors = OUTPUTS.map(({ reduction, blankValue }) =>
+    createGrayTensor(size, reduction, blankValue),
+  );
+  for (const { top, bottom } of inkedRows.flatMap((rows) => splitRows(rows, size))) {
+    const stripSize = { width: size.width, height: bottom - top };
     const strips = await runPyramid(session, readRgbaPixels(image, stripSize, top), stripSize);
     OUTPUTS.forEach(({ name, reduction }, index) => {
       const { data, dims } = tensors[index];
@@ -81,8 +99,8 @@ export function createGrayPageReader(inference: InferenceRuntime): GrayPageReade
   const loadPyramid = createModelLoader(inference, 'gray-pyramid.onnx', givesKnownAnswer);
   const pages = new WeakMap<SkImage, GrayPage>();
 
-  return async (image) => {
-    const page = pages.get(image) ?? (await convertImage(await loadPyramid(), image));
+  return async (image, inkedRows) => {
+    const page = pages.get(image) ?? (await convertImage(await loadPyramid(), image, inkedRows));
     pages.set(image, page);
     return page;
   };

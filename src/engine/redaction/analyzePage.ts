@@ -26,7 +26,8 @@ export async function analyzePage(
 ): Promise<AnalyzedPage> {
   const image = decodeImage(skia, bytes);
   try {
-    const pageText = await recognizer.recognize(image, textLayer, signal);
+    const hints = { textLayer, inkedRows: geometry.inkedRows };
+    const pageText = await recognizer.recognize(image, hints, signal);
     const graphics = await graphicsDetector.detect(image, pageText, signal);
     const { findings, taxForm } = await detectPage(
       pageText,

@@ -68,12 +68,20 @@ export class BatchRepository {
     return { ...geometry, id, analysis: null, detections: [] };
   }
 
-  async readPage({ id, width, height, widthPoints, heightPoints }: Page): Promise<PageImage> {
+  async readPage({
+    id,
+    width,
+    height,
+    widthPoints,
+    heightPoints,
+    inkedRows,
+  }: Page): Promise<PageImage> {
     return {
       width,
       height,
       widthPoints,
       heightPoints,
+      inkedRows,
       bytes: await this.readImage(id),
       textLayer: await this.vault.readRecord(getPagePath(id, 'text-layer')),
     };

@@ -2,6 +2,7 @@ import type { Size } from '../../../types/geometry';
 import type { PageImage } from '../../../types/page';
 import { getRenderedSize } from '../../imaging/pageSize';
 import { ImportError, type ImportErrorCode } from '../importer';
+import { findInkedRows } from '../inkedRows';
 import type { PdfDocument, PdfRasterizer } from '../pdfRasterizer';
 import { allocateBytes, freeBytes, type Pdfium } from './pdfiumMemory';
 import { readTextLayer } from './pdfiumText';
@@ -33,7 +34,7 @@ function drawPage(
   { pdfium, form, encodePixels }: DocumentContext,
   page: number,
   size: Size,
-): Promise<Uint8Array> {
+): Promise<Pick<PageImage, 'bytes' | 'inkedRows'>> {
   const { width, height } = size;
   const bitmap = pdfium.FPDFBitmap_Create(width, height, 0);
   if (!bitmap) throw new ImportError('size-limit');
@@ -41,8 +42,11 @@ function drawPage(
     pdfium.FPDFBitmap_FillRect(bitmap, 0, 0, width, height, OPAQUE_WHITE);
     pdfium.FPDF_RenderPageBitmap(bitmap, page, 0, 0, width, height, 0, RENDER_FLAGS);
     pdfium.FPDF_FFLDraw(form, bitmap, page, 0, 0, width, height, 0, RENDER_FLAGS);
-    const pixels = pdfium.FPDFBitmap_GetBuffer(bitmap);
-    return encodePixels(pdfium.pdfium.HEAPU8.subarray(pixels, pixels + width * height * 4), size);
+    const start = pdfium.FPDFBitmap_GetBuffer(bitmap);
+    const end = start + width * height * 4;
+    const { HEAP32, HEAPU8 } = pdfium.pdfium;
+    const inkedRows = findInkedRows(HEAP32.subarray(start / 4, end / 4), width);
+    return encodePixels(HEAPU8.subarray(start, end), size).then((bytes) => ({ bytes, inkedRows }));
   } finally {
     pdfium.FPDFBitmap_Destroy(bitmap);
   }
@@ -65,7 +69,7 @@ function renderPage(context: DocumentContext, pageIndex: number): Promise<PageIm
       textLayer: readTextLayer(pdfium, page, size),
     };
     // Without an `await`, the page is closed before any other call can close its document.
-    return drawPage(context, page, size).then((bytes) => ({ bytes, ...details }));
+    return drawPage(context, page, size).then((image) => ({ ...image, ...details }));
   } finally {
     pdfium.FORM_OnBeforeClosePage(page, form);
     pdfium.FPDF_ClosePage(page);
