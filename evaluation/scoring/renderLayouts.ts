@@ -1,9 +1,10 @@
 /**
- * Usage: tsx evaluation/scoring/renderLayouts.ts LAYOUTS_DIRECTORY OUTPUT_DIRECTORY
+ * Usage: tsx evaluation/scoring/renderLayouts.ts LAYOUTS_DIRECTORY OUTPUT_DIRECTORY [FONT_FILE...]
  *
  * Renders each DOMAIN-NAME.html in Chromium as a PDF and as a tilted, blurred photo, with labels for
  * score_documents.py. In a layout, `<var class="TYPE">` is a private value, and `<cite>` counts
- * neither way. CHROMIUM_PATH overrides the browser's path.
+ * neither way. With handwriting fonts, each layout is only photographed, with its values in the
+ * next font. CHROMIUM_PATH overrides the browser's path.
  */
 import { mkdir, readdir, readFile } from 'node:fs/promises';
 import path from 'node:path';
@@ -19,6 +20,16 @@ const BASE_STYLE = `
 const PHOTO_STYLE = `
   html { background: linear-gradient(120deg, #f4f0e6, #c9c5bd); overflow: hidden; height: 100% }
   body { transform: perspective(2400px) rotateX(3deg) rotate(-1.2deg); filter: blur(0.4px) }`;
+
+async function createHandwritingStyle(fontPath: string): Promise<string> {
+  // The overrides bring a word's labelled box close to its ink.
+  return `
+    @font-face {
+      font-family: handwriting; ascent-override: 75%; descent-override: 20%;
+      src: url(data:font/woff2;base64,${await readFile(fontPath, 'base64')})
+    }
+    var { font: 1.35em/1 handwriting; color: #1a2a6c }`;
+}
 
 async function readLabels(page: Page): Promise<PageLabels> {
   const runs = await page.evaluate(({ width, height }) => {
@@ -52,21 +63,28 @@ async function readLabels(page: Page): Promise<PageLabels> {
   return labels;
 }
 
-async function renderLayouts([layoutsDirectory, outputDirectory]: string[]): Promise<void> {
+async function renderLayouts([
+  layoutsDirectory,
+  outputDirectory,
+  ...fontPaths
+]: string[]): Promise<void> {
   await mkdir(outputDirectory, { recursive: true });
   const browser = await chromium.launch({
     executablePath: process.env.CHROMIUM_PATH ?? '/usr/bin/chromium',
   });
   const page = await browser.newPage({ viewport: VIEWPORT, deviceScaleFactor: 2 });
-  for (const fileName of await readdir(layoutsDirectory)) {
+  const valueStyles = await Promise.all(fontPaths.map(createHandwritingStyle));
+  for (const [index, fileName] of (await readdir(layoutsDirectory)).entries()) {
+    const valueStyle = valueStyles.length > 0 ? valueStyles[index % valueStyles.length] : '';
     const html = await readFile(path.join(layoutsDirectory, fileName), 'utf8');
     const [domain] = fileName.split('-');
     const specialist = SPECIALIST_KINDS.find((kind) => kind === domain) ?? null;
-    for (const capture of ['digital', 'photo']) {
+    for (const capture of valueStyle ? ['photo'] : ['digital', 'photo']) {
       const isPhoto = capture === 'photo';
       await page.setContent(
-        `<!doctype html><style>${BASE_STYLE}${isPhoto ? PHOTO_STYLE : ''}</style>${html}`,
+        `<!doctype html><style>${BASE_STYLE}${isPhoto ? PHOTO_STYLE : ''}${valueStyle}</style>${html}`,
       );
+      await page.evaluate(() => document.fonts.ready);
       const pages = [await readLabels(page)];
       const file = `${path.parse(fileName).name}-${capture}.${isPhoto ? 'jpg' : 'pdf'}`;
       const bytes = await (isPhoto
