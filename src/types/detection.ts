@@ -43,3 +43,14 @@ export type Detection = Finding & {
 export type DetectionEdit = { removed: Detection[]; added: Detection[] };
 
 export type ValueLists = { alwaysCover: PrivateValue[]; neverCover: PrivateValue[] };
+
+/** The regions that are found by their look. What OCR read under one may be wrong or unrelated. */
+export const GRAPHIC_SUBTYPES = [
+  'barcode',
+  'face',
+  'signature',
+  'handwriting',
+  'unread_text',
+] as const;
+
+export type GraphicSubtype = (typeof GRAPHIC_SUBTYPES)[number];

@@ -116,3 +116,16 @@ describe('normalizeValue', () => {
     expect(normalize(first)).not.toBe(normalize(second));
   });
 });
+
+describe('what was read under a signature', () => {
+  const countMatches = (value, text) =>
+    createValueMatcher([{ type: 'other', subtype: 'signature', value }]).findMatches(text).length;
+
+  it('matches when it is distinctive', () => {
+    expect(countMatches('Okonkwo', 'Ask Okonkwo today.')).toBe(1);
+  });
+
+  it('does not match when it is a common word', () => {
+    expect(countMatches('was', 'The rent was paid.')).toBe(0);
+  });
+});

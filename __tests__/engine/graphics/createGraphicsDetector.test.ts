@@ -1,4 +1,4 @@
-import { degrees } from '@cantoo/pdf-lib';
+import { degrees, grayscale } from '@cantoo/pdf-lib';
 import { toBuffer } from 'bwip-js/node';
 import { decodeBarcodes } from '../../../evaluation/imaging/barcodes';
 import { createPaint, loadFont } from '../../../evaluation/imaging/drawing';
@@ -143,6 +143,17 @@ describe('print', () => {
       recognizer: emptyRecognizer,
     });
     expect(measureInkCoverage(engine, image, listBoxes(page))).toBe(1);
+  });
+
+  test.each([
+    ['nearly white words are covered', 0.97, ['send the whole report']],
+    ['light gray words stay visible', 0.85, []],
+  ])('%s', async (_, level, expected) => {
+    const { page } = await analyzeDrawing((pdfPage) => {
+      drawSentence(pdfPage);
+      pdfPage.drawText('send the whole report', { x: 72, y: 600, color: grayscale(level) });
+    });
+    expect(listCoveredText(page)).toEqual(expected);
   });
 
   test('a blank page has no regions', async () => {

@@ -1,4 +1,4 @@
-import type { PrivateValue } from '../../types/detection';
+import { GRAPHIC_SUBTYPES, type PrivateValue } from '../../types/detection';
 import type { TextSpan } from '../../types/page';
 import { countDigits } from '../primitives/digits';
 import { findSpanIndex, getTextBefore } from '../primitives/spans';
@@ -61,6 +61,10 @@ function conflictsWithAmount({ words, amounts }: ParsedText, match: WordMatch): 
   return startsInside || (lastAmount !== undefined && lastAmount.charStart < charEnd);
 }
 
+function isGraphic({ subtype }: PrivateValue): boolean {
+  return GRAPHIC_SUBTYPES.some((graphicSubtype) => graphicSubtype === subtype);
+}
+
 function isPlausible(parsedText: ParsedText, match: WordMatch): boolean {
   const { first, last, pattern } = match;
   const words = parsedText.words.slice(first, last + 1);
@@ -77,7 +81,7 @@ function isPlausible(parsedText: ParsedText, match: WordMatch): boolean {
 
   const isOrdinary = words.every((word) => word.key.length <= 2 || isCommonWord(word.key));
   if (!isOrdinary) return key === pattern.key || (key.length > 3 && /[a-z]/.test(key));
-  if (key !== pattern.key) return false;
+  if (key !== pattern.key || isGraphic(pattern.source)) return false;
   if (words.length > pattern.wordCount) return /^-\n$/.test(getSeparator(parsedText, last));
   if (pattern.source.type === 'other' && !pattern.source.subtype) return true;
   if (words.length === 1 && pattern.source.type !== 'other') {

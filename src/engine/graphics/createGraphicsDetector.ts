@@ -1,5 +1,5 @@
 import type { SkImage } from '@shopify/react-native-skia';
-import type { Finding } from '../../types/detection';
+import type { Finding, GraphicSubtype } from '../../types/detection';
 import type { Box, Size } from '../../types/geometry';
 import type { PageText } from '../../types/page';
 import type { ImagingRuntime } from '../imaging/imagingRuntime';
@@ -12,7 +12,9 @@ import { isUncertainWord } from '../recognition/legibility';
 import { yieldToEventLoop } from '../runtime/scheduling';
 import { findBarcodes } from './barcodes';
 import { createFaceFinder } from './faceFinder';
+import { findFaintWords } from './faintWords';
 import type { GraphicsDetector, PageGraphics } from './graphicsDetector';
+import { findMisreadWords } from './misreadWords';
 import { findPictures, isInPicture } from './pictures';
 import { sparePrintedWords } from './printedWords';
 import { createSegmenter } from './segmenter';
@@ -68,34 +70,49 @@ export function createGraphicsDetector(dependencies: GraphicsDependencies): Grap
     );
     const barcodes = findBarcodes(detail, overview, pageText);
     const { certain, likely } = findSignatures(detail, pageText);
+    const faintWords = findFaintWords(page, pageText);
     const unreadInk = findUnreadInk(detail, pageText);
 
     // At the end of the text, a region yields its placeholder to a value that lies under it.
     const span = { charStart: pageText.text.length, charEnd: pageText.text.length };
-    const createFindings = (
-      subtype: string,
+    const createFinding = (subtype: GraphicSubtype, boxes: Box[]): Finding => ({
+      type: 'other',
+      subtype,
+      value: '',
+      ...span,
+      boxes,
+    });
+    const createSparingFindings = (
+      subtype: GraphicSubtype,
       regions: Box[],
       maxCrossing = MAX_CROSSING,
     ): Finding[] =>
-      regions
-        .map((box) =>
-          subtype === 'barcode' ? [box] : sparePrintedWords(detail, pageText, box, maxCrossing),
-        )
-        .filter((boxes) => boxes.length > 0)
-        .map((boxes) => ({ type: 'other', subtype, value: '', ...span, boxes }));
+      regions.map((box) =>
+        createFinding(subtype, sparePrintedWords(detail, pageText, box, maxCrossing)),
+      );
     return {
       hasUnreadInk: (box) => hasInkInBox(detail, unreadInk, box),
       listFindings(coveredBoxes) {
-        const boxes = [...coveredBoxes, ...faces, ...barcodes, ...certain, ...likely];
-        const { handwriting, print } = getUncoveredBoxes(detail, unreadInk, boxes);
-        return [
-          ...createFindings('barcode', barcodes),
-          ...createFindings('face', faces),
-          ...createFindings('signature', certain, MAX_SIGNATURE_CROSSING),
-          ...createFindings('signature', likely),
-          ...createFindings('handwriting', handwriting),
-          ...createFindings('unread_text', print),
+        const boxes = [
+          ...coveredBoxes,
+          ...faces,
+          ...barcodes,
+          ...certain,
+          ...likely,
+          ...faintWords,
         ];
+        const { handwriting, print } = getUncoveredBoxes(detail, unreadInk, boxes);
+        const misreadWords = findMisreadWords(detail, pageText, [...boxes, ...handwriting]);
+        return [
+          ...barcodes.map((box) => createFinding('barcode', [box])),
+          ...createSparingFindings('face', faces),
+          ...createSparingFindings('signature', certain, MAX_SIGNATURE_CROSSING),
+          ...createSparingFindings('signature', likely),
+          ...createSparingFindings('handwriting', handwriting),
+          ...createSparingFindings('unread_text', print),
+          ...misreadWords.map((box) => createFinding('unread_text', [box])),
+          createFinding('unread_text', faintWords),
+        ].filter((finding) => finding.boxes.length > 0);
       },
     };
   }
