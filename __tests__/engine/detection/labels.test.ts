@@ -16,6 +16,15 @@ it('applies a column header to every row', async () => {
 });
 
 it.each([
+  ['plain fields', 'Plan,Policy,Units\nbasic,48213,12345\nfull,51902,23456'],
+  ['spaces', 'Plan, Policy no., Units\nbasic, 48213, 12345\nfull, 51902, 23456'],
+  ['a comma in a field', 'Plan,Due,Policy\n"basic, old",9.50,48213\nfull,$1,200.00,51902'],
+  ['quoted values', '"Plan","Policy","Units"\n"basic","48213","1"\n"full","51902","2"'],
+])('applies the header of comma-separated text with %s', async (_, text) => {
+  expect(await detectValues(text)).toEqual(['policy: 48213', 'policy: 51902']);
+});
+
+it.each([
   ['SSN: 51-449', 'ssn: 51-449'],
   ['The card ending in 5092 was charged.', 'card: 5092'],
   ['The account on file ends in 5528.', 'account: 5528'],

@@ -2,6 +2,7 @@ import { getSpanText } from '../../primitives/spans';
 import type { ValueKind } from '../candidate';
 import type { Cell, PageLayout } from '../text/layout';
 import { createWordSet, getShape, type Token } from '../text/tokens';
+import { findCsvHeaders, type TokenRange } from './csvHeaders';
 import {
   LABEL_FILLERS,
   NUMBER_MARKERS,
@@ -80,14 +81,16 @@ function findLabelBefore(tokens: Token[], start: number, end: number): NumberLab
   return hasMarker ? { kind: { type: 'other' }, isExplicit: true } : undefined;
 }
 
-function findCellLabel(tokens: Token[], cell: Cell): NumberLabel | undefined {
+function findCellLabel(tokens: Token[], cell: TokenRange): NumberLabel | undefined {
   if (cell.tokenEnd - cell.tokenStart > MAX_LABEL_CELL_TOKEN_COUNT) return undefined;
   const label = findLabelBefore(tokens, cell.tokenStart, cell.tokenEnd);
   return label && { ...label, isExplicit: true };
 }
 
 /** A label counts before its value, in the cell above it, or as the header of its column. */
-export function createLabelFinder({ text, tokens, cells, cellOfToken }: PageLayout): LabelFinder {
+export function createLabelFinder(layout: PageLayout): LabelFinder {
+  const { text, tokens, cells, cellOfToken } = layout;
+  const csvHeaders = findCsvHeaders(layout);
   const labelsAbove = new Map<Cell, NumberLabel | undefined>();
   const findLabelAbove = (cell: Cell) => {
     if (!cell.above) return undefined;
@@ -103,6 +106,10 @@ export function createLabelFinder({ text, tokens, cells, cellOfToken }: PageLayo
   }
 
   return (tokenIndex) => {
+    const csvHeader = csvHeaders.get(tokenIndex);
+    const csvLabel = csvHeader && findCellLabel(tokens, csvHeader);
+    // A list in prose can pass for a header line, so such a header never makes a number public.
+    if (csvLabel?.kind) return csvLabel;
     const cell = cellOfToken[tokenIndex];
     const before = findLabelBefore(tokens, 0, tokenIndex);
     const startsCell = tokens
