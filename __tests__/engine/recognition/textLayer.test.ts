@@ -48,6 +48,14 @@ describe('visible words', () => {
     expect(await readText(drawValue('KlIq'))).toBe('KlIq');
   });
 
+  test.each([7, 11, 15])('of %d points beside a large number are read once', async (size) => {
+    const text = await readText((page) => {
+      page.drawText('Form', { x: 108 - 2.4 * size, y: 500, size });
+      page.drawText('941', { x: 112, y: 500, size: 24 });
+    });
+    expect(text.split(/\s/)).toEqual(['Form', '941']);
+  });
+
   test('in a ruled table need no line detection', async () => {
     const onDetectorRun = jest.fn();
     const inference = interceptModel(engine.inference, 'line-detector.onnx', onDetectorRun);

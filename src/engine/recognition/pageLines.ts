@@ -10,7 +10,7 @@ import type { RecognitionModels } from './models';
 import { findPageRotation } from './orientation';
 import { readPage } from './pageReader';
 import { rereadDoubtfulWords } from './rereader';
-import { buildLayerLines } from './textLayer/layerLines';
+import { buildLayerLines, removeEnlargedCopies } from './textLayer/layerLines';
 import { applyTextLayer } from './textLayer/layerSpelling';
 import { selectOrdinaryWords } from './textLayer/layerWords';
 import { findRemainingInk } from './textLayer/remainingInk';
@@ -52,7 +52,7 @@ export async function readUprightPage(
   const sidewaysRotation = hasLayerWords ? 0 : await findSidewaysRotation(models, search);
   if (sidewaysRotation !== 0) return { rotation: sidewaysRotation };
 
-  const lines = await readPage(models, search, signal);
+  const lines = removeEnlargedCopies(await readPage(models, search, signal), layerWords);
   const layerLines = buildLayerLines(page, layerWords, lines);
   const rotation = findPageRotation([...lines, ...layerLines]);
   if (rotation !== 0) return { rotation };

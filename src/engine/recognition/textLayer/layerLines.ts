@@ -1,3 +1,4 @@
+import type { Box } from '../../../types/geometry';
 import type { GrayImage } from '../grayPage';
 import { removeNoise } from '../noise';
 import {
@@ -13,6 +14,8 @@ import { createLineThrough, type LayerWord } from './layerWords';
 const MAX_WORD_GAP = 2;
 const MAX_SPACE_WIDTH = 0.8;
 const ANTIALIASING_MARGIN = 0.15;
+const MAX_COPY_OVERHANG = 0.35;
+const MAX_BASELINE_OFFSET = 0.25;
 /** In gray levels. */
 const MIN_DIVIDER_CONTRAST = 32;
 const MAX_SIZE_DEVIATION = 0.12;
@@ -62,6 +65,35 @@ function findRepeatedWords({ line, words }: WordLine, layerWords: LayerWord[]): 
       center.capHeight < MAX_SAME_PRINT_RATIO * capHeight &&
       boxes.some((box) => containsPoint(box, { x: (left + right) / 2, y }))
     );
+  });
+}
+
+/** Whether `box` holds the smaller `layerWord` and nothing else. */
+function isEnlargedCopy(box: Box, lineCapHeight: number, layerWord: LayerWord): boolean {
+  const { left, right, baseline, capHeight } = layerWord;
+  return (
+    lineCapHeight >= MAX_SAME_PRINT_RATIO * capHeight &&
+    containsPoint(box, { x: (left + right) / 2, y: baseline - capHeight / 2 }) &&
+    Math.max(left - box.x, box.x + box.w - right) < MAX_COPY_OVERHANG * lineCapHeight
+  );
+}
+
+/** A small word in a line of large print is read at the wrong size, so the layer's word is kept. */
+export function removeEnlargedCopies<Line extends WordLine>(
+  readLines: Line[],
+  layerWords: LayerWord[],
+): Line[] {
+  return readLines.flatMap((readLine) => {
+    const { line } = readLine;
+    if (readLine.words.length === 0 || !hasSimilarAngle(line, 0)) return readLine;
+    const { y, capHeight } = getLineCenter(line);
+    const row = layerWords.filter(
+      ({ baseline }) => Math.abs(baseline - y - capHeight / 2) < MAX_BASELINE_OFFSET * capHeight,
+    );
+    const words = readLine.words.filter(
+      (word) => !row.some((other) => isEnlargedCopy(getRangeBounds(line, word), capHeight, other)),
+    );
+    return words.length > 0 ? { ...readLine, words } : [];
   });
 }
 
