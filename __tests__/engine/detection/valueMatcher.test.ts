@@ -125,6 +125,10 @@ describe('what was read under a signature', () => {
     expect(countMatches('Okonkwo', 'Ask Okonkwo today.')).toBe(1);
   });
 
+  it('matches when it is a common word that is used as a name', () => {
+    expect(countMatches('Price', 'Ask Mr. Price today.')).toBe(1);
+  });
+
   it('does not match when it is a common word', () => {
     expect(countMatches('was', 'The rent was paid.')).toBe(0);
   });

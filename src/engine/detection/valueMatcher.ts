@@ -81,10 +81,12 @@ function isPlausible(parsedText: ParsedText, match: WordMatch): boolean {
 
   const isOrdinary = words.every((word) => word.key.length <= 2 || isCommonWord(word.key));
   if (!isOrdinary) return key === pattern.key || (key.length > 3 && /[a-z]/.test(key));
-  if (key !== pattern.key || isGraphic(pattern.source)) return false;
+  if (key !== pattern.key) return false;
+  // A common word under a signature is private only if it is a name.
+  if (isGraphic(pattern.source) && !pattern.isCapitalized) return false;
   if (words.length > pattern.wordCount) return /^-\n$/.test(getSeparator(parsedText, last));
   if (pattern.source.type === 'other' && !pattern.source.subtype) return true;
-  if (words.length === 1 && pattern.source.type !== 'other') {
+  if (words.length === 1 && (pattern.source.type !== 'other' || isGraphic(pattern.source))) {
     return hasNameContext(parsedText.text, parsedText.words, first);
   }
   return isCapitalized(words[0].text) || !pattern.isCapitalized;
