@@ -7,6 +7,7 @@ const BLOCK_HEIGHT = 16;
 /** Skipping fewer rows than this saves less than another strip costs. */
 const MIN_GAP_HEIGHT = 96;
 
+/** On the phone this loop runs in the PDF engine's WebView, which has a JIT. */
 function hasInk(pixels: Int32Array): boolean {
   for (let index = 0; index < pixels.length; index++) {
     if (pixels[index] !== WHITE) return true;
