@@ -15,8 +15,8 @@ export function formatDay(isoDate: string): string {
 
 export function formatByteCount(byteCount: number): string {
   return byteCount < 1e6
-    ? `${Math.ceil(byteCount / 1e3)} KB`
-    : `${(byteCount / 1e6).toFixed(1)} MB`;
+    ? `${Math.ceil(byteCount / 1e3)}\u00a0KB`
+    : `${(byteCount / 1e6).toFixed(1)}\u00a0MB`;
 }
 
 export function joinDetails(...details: (string | false | null | undefined)[]): string {

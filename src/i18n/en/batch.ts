@@ -72,7 +72,7 @@ export const importing = {
   failedTitle: { one: '1 file wasn’t imported', other: '{count} files weren’t imported' },
   errors: {
     'page-limit': `It has more pages than fit in this batch of ${MAX_BATCH_PAGES}.`,
-    'size-limit': `It is larger than ${MAX_FILE_BYTES / 1e6} MB or ${MAX_IMAGE_PIXELS / 1e6} megapixels.`,
+    'size-limit': `It is larger than ${MAX_FILE_BYTES / 1e6}\u00a0MB or ${MAX_IMAGE_PIXELS / 1e6} megapixels.`,
     'corrupt-file': 'It is damaged or incomplete. Download or export it again.',
     'empty-file': 'It is empty.',
     'unsupported-format': 'It isn’t a PDF, JPEG, PNG, WebP or HEIC file. Save it as a PDF first.',
