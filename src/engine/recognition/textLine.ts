@@ -76,7 +76,8 @@ export function getLineCenter(line: TextLine): CenterPoint {
   return locateOffset(line, line.length / 2);
 }
 
-function moveDown({ x, y, downX, downY }: LinePosition, depth: number): Point {
+/** `depth` is in cap heights below the center. */
+export function locateDepth({ x, y, downX, downY }: LinePosition, depth: number): Point {
   return { x: x + downX * depth, y: y + downY * depth };
 }
 
@@ -88,13 +89,18 @@ function keepPoint(point: Point): Point {
 export function getRangeBounds(line: TextLine, range: LineRange, transform = keepPoint): Box {
   const start = locateOffset(line, range.start);
   const end = locateOffset(line, range.end);
-  const a = transform(moveDown(start, -ASCENT));
-  const b = transform(moveDown(start, DESCENT));
-  const c = transform(moveDown(end, -ASCENT));
-  const d = transform(moveDown(end, DESCENT));
-  const x = Math.min(a.x, b.x, c.x, d.x);
-  const y = Math.min(a.y, b.y, c.y, d.y);
-  return { x, y, w: Math.max(a.x, b.x, c.x, d.x) - x, h: Math.max(a.y, b.y, c.y, d.y) - y };
+  const topLeft = transform(locateDepth(start, -ASCENT));
+  const bottomLeft = transform(locateDepth(start, DESCENT));
+  const topRight = transform(locateDepth(end, -ASCENT));
+  const bottomRight = transform(locateDepth(end, DESCENT));
+  const x = Math.min(topLeft.x, bottomLeft.x, topRight.x, bottomRight.x);
+  const y = Math.min(topLeft.y, bottomLeft.y, topRight.y, bottomRight.y);
+  return {
+    x,
+    y,
+    w: Math.max(topLeft.x, bottomLeft.x, topRight.x, bottomRight.x) - x,
+    h: Math.max(topLeft.y, bottomLeft.y, topRight.y, bottomRight.y) - y,
+  };
 }
 
 /** Returns the offset of `point` along the line's chord, and its distance below, in cap heights. */

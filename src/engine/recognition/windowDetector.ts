@@ -8,6 +8,7 @@ import {
   getLineAngle,
   getLineCenter,
   hasSimilarAngle,
+  locateDepth,
   locateOffset,
   projectOntoLine,
   type TextLine,
@@ -58,10 +59,10 @@ async function detectInWindow(
     columnsPerCapHeight: WINDOW_CAP_HEIGHT,
   });
   const toPagePoint = (point: CenterPoint): CenterPoint => {
-    const { x, y, downX, downY, capHeight } = locateOffset(axis, point.x / WINDOW_CAP_HEIGHT);
+    const position = locateOffset(axis, point.x / WINDOW_CAP_HEIGHT);
     const depth = (point.y - height / 2) / WINDOW_CAP_HEIGHT;
-    const scale = capHeight / WINDOW_CAP_HEIGHT;
-    return { x: x + downX * depth, y: y + downY * depth, capHeight: point.capHeight * scale };
+    const scale = position.capHeight / WINDOW_CAP_HEIGHT;
+    return { ...locateDepth(position, depth), capHeight: point.capHeight * scale };
   };
   const levels = [{ image: grayStrip, scale: 1 }];
   const lines = await detectLines(models, { width, height, levels }, 1);

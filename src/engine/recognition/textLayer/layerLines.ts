@@ -90,9 +90,10 @@ export function removeEnlargedCopies<Line extends WordLine>(
     const row = layerWords.filter(
       ({ baseline }) => Math.abs(baseline - y - capHeight / 2) < MAX_BASELINE_OFFSET * capHeight,
     );
-    const words = readLine.words.filter(
-      (word) => !row.some((other) => isEnlargedCopy(getRangeBounds(line, word), capHeight, other)),
-    );
+    const words = readLine.words.filter((word) => {
+      const box = getRangeBounds(line, word);
+      return !row.some((other) => isEnlargedCopy(box, capHeight, other));
+    });
     return words.length > 0 ? { ...readLine, words } : [];
   });
 }
